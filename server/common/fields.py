@@ -1,0 +1,29 @@
+import math
+import re
+import unicodedata
+from typing import Any
+
+from rest_framework import serializers
+
+
+class FiniteFloatField(serializers.FloatField):
+    """Rejects "NaN" and "Infinity", which pass range validators and cannot be rendered as JSON."""
+
+    def to_internal_value(self, data: Any) -> float:
+        value = super().to_internal_value(data)
+        if not math.isfinite(value):
+            self.fail("invalid")
+        return value
+
+
+class SixDigitCodeField(serializers.CharField):
+    """Accepts a code as people type or paste it: "123 456", "123-456" or full-width digits."""
+
+    default_error_messages = {"invalid_code": "Enter the 6-digit code."}
+
+    def to_internal_value(self, data: Any) -> str:
+        text = unicodedata.normalize("NFKC", super().to_internal_value(data))
+        code = re.sub(r"[\s-]", "", text)
+        if not re.fullmatch(r"[0-9]{6}", code):
+            self.fail("invalid_code")
+        return code

@@ -1,0 +1,6 @@
+from config import urls as production
+from config.urls import handler400, handler404, handler500
+
+__all__ = ["handler400", "handler404", "handler500", "urlpatterns"]
+
+urlpatterns = [*production.urlpatterns]
