@@ -1,0 +1,5 @@
+import type { FallbackProps } from 'react-error-boundary';
+
+export function ErrorScreen(_props: FallbackProps): null {
+  return null;
+}
