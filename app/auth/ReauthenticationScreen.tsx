@@ -1,0 +1,3 @@
+export function ReauthenticationScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CollectionClipPickerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CollectionDetailScreen(): null {
+  return null;
+}

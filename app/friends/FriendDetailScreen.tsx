@@ -1,0 +1,3 @@
+export function FriendDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PairingScreen(): null {
+  return null;
+}

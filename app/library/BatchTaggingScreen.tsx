@@ -1,0 +1,3 @@
+export function BatchTaggingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExerciseDetailScreen(): null {
+  return null;
+}

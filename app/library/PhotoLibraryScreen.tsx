@@ -1,0 +1,3 @@
+export function PhotoLibraryScreen(): null {
+  return null;
+}

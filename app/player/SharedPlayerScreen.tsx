@@ -1,0 +1,3 @@
+export function SharedPlayerScreen(): null {
+  return null;
+}

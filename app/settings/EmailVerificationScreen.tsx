@@ -1,0 +1,3 @@
+export function EmailVerificationScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExerciseTagsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CollectionsScreen(): null {
+  return null;
+}

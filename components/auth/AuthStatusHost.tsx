@@ -1,0 +1,3 @@
+export function AuthStatusHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BackupSettingsCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AddToCollectionSheet(_props: { clipIds: string[]; isOpen: boolean; onClose: () => void; onAdded?: () => void }): null {
+  return null;
+}

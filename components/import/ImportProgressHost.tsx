@@ -1,0 +1,3 @@
+export function ImportProgressHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExerciseList(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Clip } from '@/src/types/library';
+
+export function ShareClipButton(_props: { clip: Clip }): null {
+  return null;
+}

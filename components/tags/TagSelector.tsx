@@ -1,0 +1,3 @@
+export function TagSelector(_props: { selectedTagIds: string[]; onChange: (tagIds: string[]) => void }): null {
+  return null;
+}
