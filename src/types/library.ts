@@ -108,3 +108,10 @@ export interface Collection {
 }
 
 export type NewCollection = Pick<Collection, 'id' | 'name' | 'kind' | 'clipIds'>;
+
+export interface CollectionChanges {
+  name?: string;
+  addClipIds?: string[];
+  removeClipIds?: string[];
+  clipOrder?: string[];
+}

@@ -1,0 +1,33 @@
+import { runAtomically, type SqliteDriver } from '@/src/db/connection';
+import { INITIAL_SCHEMA } from '@/src/db/migrations/001_initialSchema';
+
+/** Append only: `PRAGMA user_version` counts the entries that a database has applied. */
+const MIGRATIONS = [INITIAL_SCHEMA];
+
+const CONNECTION_PRAGMAS = `
+  PRAGMA busy_timeout = 5000;
+  PRAGMA journal_mode = WAL;
+  PRAGMA foreign_keys = ON;
+  PRAGMA temp_store = MEMORY;
+`;
+
+export async function getSchemaVersion(driver: SqliteDriver): Promise<number> {
+  const [row] = await driver.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
+  return row?.user_version ?? 0;
+}
+
+/** Configures a new connection and applies each pending migration in its own transaction. */
+export async function initializeDatabase(
+  driver: SqliteDriver,
+  migrations: readonly string[] = MIGRATIONS,
+): Promise<void> {
+  await driver.execAsync(CONNECTION_PRAGMAS);
+  const schemaVersion = await getSchemaVersion(driver);
+  for (const [index, sql] of migrations.entries()) {
+    if (index < schemaVersion) continue;
+    await runAtomically(driver, async () => {
+      await driver.execAsync(sql);
+      await driver.execAsync(`PRAGMA user_version = ${index + 1}`);
+    });
+  }
+}

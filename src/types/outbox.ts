@@ -1,0 +1,27 @@
+import type {
+  ClipChanges,
+  ClipDetails,
+  ClipMetadata,
+  CollectionChanges,
+  NewCollection,
+} from '@/src/types/library';
+
+export type EntityType = 'tag' | 'clip' | 'collection';
+
+interface Mutation<Entity extends EntityType, Operation extends string, Payload> {
+  entityType: Entity;
+  entityId: string;
+  operation: Operation;
+  payload: Payload;
+}
+
+/** A local write that the server has not acknowledged. Each one is replayed as one REST call. */
+export type OutboxMutation =
+  | Mutation<'tag', 'create' | 'update', { name: string }>
+  | Mutation<'clip', 'create', ClipMetadata & ClipDetails & { tagIds: string[] }>
+  | Mutation<'clip', 'update', ClipChanges>
+  | Mutation<'collection', 'create', Omit<NewCollection, 'id'>>
+  | Mutation<'collection', 'update', CollectionChanges>
+  | Mutation<EntityType, 'delete', null>;
+
+export type OutboxEntry = OutboxMutation & { sequence: number };
