@@ -23,6 +23,8 @@ const TAGS_BY_STYLE: Record<TrainingStyle, (keyof typeof BUILT_IN_TAGS)[]> = {
 
 /** Returns every built-in tag id, with the main lifts of `styles` first. */
 export function rankBuiltInTagIds(styles: readonly TrainingStyle[]): string[] {
-  const styleTags = styles.flatMap((style) => TAGS_BY_STYLE[style]).map((key) => BUILT_IN_TAGS[key]);
+  const styleTags = styles
+    .flatMap((style) => TAGS_BY_STYLE[style])
+    .map((key) => BUILT_IN_TAGS[key]);
   return [...new Set([...styleTags, ...Object.values(BUILT_IN_TAGS)])].map((tag) => tag.id);
 }

@@ -46,7 +46,10 @@ export function diffClipChanges(clip: Clip, changes: ClipChanges): ClipChanges {
   const tagIds = clip.tags.map((tag) => tag.id);
   const requestedTagIds = uniq(changes.addTagIds ?? []);
   const addTagIds = difference(requestedTagIds, tagIds);
-  const removeTagIds = difference(intersection(tagIds, changes.removeTagIds ?? []), requestedTagIds);
+  const removeTagIds = difference(
+    intersection(tagIds, changes.removeTagIds ?? []),
+    requestedTagIds,
+  );
 
   return {
     ...pick(editedClip, changedFields),

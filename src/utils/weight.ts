@@ -11,8 +11,7 @@ const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 export type WeightErrorCode = 'notANumber' | 'outOfRange' | 'tooManyDecimals';
 
 export type WeightParseResult =
-  | { isValid: true; weight: number | null }
-  | { isValid: false; errorCode: WeightErrorCode };
+  { isValid: true; weight: number | null } | { isValid: false; errorCode: WeightErrorCode };
 
 /** Returns the unrounded weight in kilograms, for comparisons across units. */
 export function convertToKilograms(weight: number, unit: WeightUnit): number {
@@ -46,7 +45,8 @@ export function parseWeight(text: string): WeightParseResult {
 
   // Trailing zeros count, so that "1,000" is rejected instead of being stored as 1.
   const [, decimals = ''] = numericText.split('.');
-  if (decimals.length > MAX_WEIGHT_DECIMALS) return { isValid: false, errorCode: 'tooManyDecimals' };
+  if (decimals.length > MAX_WEIGHT_DECIMALS)
+    return { isValid: false, errorCode: 'tooManyDecimals' };
 
   const weight = Number(numericText);
   if (weight <= 0 || weight > MAX_WEIGHT) return { isValid: false, errorCode: 'outOfRange' };

@@ -151,7 +151,9 @@ export async function listClipFilePaths(
      FROM clips WHERE id IN ${JSON_LIST}`,
     [JSON.stringify(clipIds)],
   );
-  return rows.flatMap((row) => [row.thumbnailPath, row.localFilePath]).filter((path) => path !== null);
+  return rows
+    .flatMap((row) => [row.thumbnailPath, row.localFilePath])
+    .filter((path) => path !== null);
 }
 
 /** Returns the paths of the files to delete once the transaction has committed. */

@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs';
 import initSqlJs from 'sql.js';
 
-import { createDatabase, type Database, type SqliteDriver, type SqlValue } from '@/src/db/connection';
+import {
+  createDatabase,
+  type Database,
+  type SqliteDriver,
+  type SqlValue,
+} from '@/src/db/connection';
 import { initializeDatabase } from '@/src/db/initializeDatabase';
 
 const wasmFile = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));

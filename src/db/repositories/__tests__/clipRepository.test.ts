@@ -76,7 +76,10 @@ describe('updateClips', () => {
   it('keeps a tag that is both removed and added', async () => {
     await insertTestClip(database, { id: 'a', tagIds: [squat.id, row.id] });
 
-    await editClips(['a'], { removeTagIds: [squat.id, row.id], addTagIds: [squat.id, deadlift.id] });
+    await editClips(['a'], {
+      removeTagIds: [squat.id, row.id],
+      addTagIds: [squat.id, deadlift.id],
+    });
 
     expect(await findClipById(database, 'a')).toMatchObject({ tags: [deadlift, squat] });
   });
