@@ -103,7 +103,10 @@ export function createFakePhotoLibrary(backend: PhoneBackend): PhotoLibrary {
     createFallbackPlaybackUri: async (video) =>
       backend.getPlaybackUri(getVideoFile(backend, video)),
     async createThumbnail({ video, timeSec, destinationPath }) {
-      const file = getVideoFile(backend, video);
+      const file =
+        video.kind === 'remote'
+          ? await backend.downloadFile({ url: video.url, destinationPath })
+          : getVideoFile(backend, video);
       if (file.width === 0) throw new VideoUnavailableError(`Cannot decode ${file.fileName}`);
       const uri = backend.getFrameUri(file, timeSec);
       writeStoredFile(backend, destinationPath, { uri, file: null });

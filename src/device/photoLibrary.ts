@@ -42,8 +42,10 @@ export interface AssetFilter {
   maximum: number;
 }
 
+export type ThumbnailSource = LocalVideo | { kind: 'remote'; url: string };
+
 export interface ThumbnailRequest {
-  video: LocalVideo;
+  video: ThumbnailSource;
   timeSec: number;
   /** A `FileStorage` path; an existing file is replaced. */
   destinationPath: string;
