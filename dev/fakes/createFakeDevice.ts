@@ -76,7 +76,8 @@ export function createFakeDevice(initialState: Partial<PhoneState> = {}): FakeDe
       return asset.id;
     },
     setPickerSelection(assetIds) {
-      pickerSelection = assetIds && store.getState().assets.filter(({ id }) => assetIds.includes(id));
+      pickerSelection =
+        assetIds && store.getState().assets.filter(({ id }) => assetIds.includes(id));
     },
   };
 }

@@ -1,3 +1,6 @@
+import type { DeviceAdapters } from '@/src/device/adapters';
+import type { NotificationResponse } from '@/src/device/notifications';
+
 import { createFakeFileStorage } from '@/dev/fakes/fakeFileStorage';
 import { createFakeFileTransfer } from '@/dev/fakes/fakeFileTransfer';
 import { createFakeLocation } from '@/dev/fakes/fakeLocation';
@@ -7,8 +10,6 @@ import { createFakeNotifications } from '@/dev/fakes/fakeNotifications';
 import { createFakePhotoLibrary } from '@/dev/fakes/fakePhotoLibrary';
 import type { PhoneBackend } from '@/dev/fakes/phoneBackend';
 import type { PhoneState } from '@/dev/fakes/phoneState';
-import type { DeviceAdapters } from '@/src/device/adapters';
-import type { NotificationResponse } from '@/src/device/notifications';
 
 /** What a person, or the system, does to a phone from outside the app. */
 export interface PhoneControls {

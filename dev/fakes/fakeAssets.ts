@@ -1,8 +1,9 @@
+import { VideoUnavailableError } from '@/src/device/errors';
+import type { LocalVideo } from '@/src/device/localVideo';
+
 import type { PhoneBackend } from '@/dev/fakes/phoneBackend';
 import type { FakeAsset, PhoneState } from '@/dev/fakes/phoneState';
 import type { MediaFile } from '@/dev/photo-library-server/mediaFile';
-import { VideoUnavailableError } from '@/src/device/errors';
-import type { LocalVideo } from '@/src/device/localVideo';
 
 export function getAccessibleAssets(state: PhoneState): FakeAsset[] {
   if (state.photoAccess === 'full') return state.assets;

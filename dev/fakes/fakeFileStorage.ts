@@ -1,6 +1,7 @@
-import type { PhoneBackend, StoredFile } from '@/dev/fakes/phoneBackend';
 import { StorageFullError } from '@/src/device/errors';
 import type { FileStorage } from '@/src/device/fileStorage';
+
+import type { PhoneBackend, StoredFile } from '@/dev/fakes/phoneBackend';
 
 const AVAILABLE_BYTES = 64 * 1024 ** 3;
 

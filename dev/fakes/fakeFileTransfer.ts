@@ -1,8 +1,9 @@
+import type { FileTransfer } from '@/src/device/fileTransfer';
+import { getVideoContentType } from '@/src/utils/videoFileType';
+
 import { getVideoFile } from '@/dev/fakes/fakeAssets';
 import { writeStoredFile } from '@/dev/fakes/fakeFileStorage';
 import type { PhoneBackend } from '@/dev/fakes/phoneBackend';
-import type { FileTransfer } from '@/src/device/fileTransfer';
-import { getVideoContentType } from '@/src/utils/videoFileType';
 
 export function createFakeFileTransfer(backend: PhoneBackend): FileTransfer {
   function assertStorageReachable(): void {
@@ -29,7 +30,10 @@ export function createFakeFileTransfer(backend: PhoneBackend): FileTransfer {
     async downloadFile(request) {
       assertStorageReachable();
       const file = await backend.downloadFile(request);
-      writeStoredFile(backend, request.destinationPath, { uri: backend.getOriginalUri(file), file });
+      writeStoredFile(backend, request.destinationPath, {
+        uri: backend.getOriginalUri(file),
+        file,
+      });
     },
   };
 }

@@ -1,6 +1,7 @@
+import type { LocationProvider } from '@/src/device/location';
+
 import { createFakePermission } from '@/dev/fakes/fakePermission';
 import type { PhoneStore } from '@/dev/fakes/phoneState';
-import type { LocationProvider } from '@/src/device/location';
 
 export function createFakeLocation(store: PhoneStore): LocationProvider {
   return {

@@ -1,5 +1,6 @@
-import { createListenerSet } from '@/dev/fakes/listenerSet';
 import type { AccelerometerSample, MotionSensor } from '@/src/device/motion';
+
+import { createListenerSet } from '@/dev/fakes/listenerSet';
 
 const SAMPLE_INTERVAL_MS = 10;
 const AT_REST_G: number[] = Array(50).fill(1);

@@ -1,5 +1,6 @@
-import type { NetworkType, PhoneStore } from '@/dev/fakes/phoneState';
 import type { NetworkMonitor, NetworkStatus } from '@/src/device/network';
+
+import type { NetworkType, PhoneStore } from '@/dev/fakes/phoneState';
 
 function toNetworkStatus(network: NetworkType): NetworkStatus {
   return { isOnline: network !== 'offline', isUnmetered: network === 'wifi' };

@@ -1,7 +1,8 @@
+import type { LocalNotifications, NotificationResponse } from '@/src/device/notifications';
+
 import { createFakePermission } from '@/dev/fakes/fakePermission';
 import { createListenerSet } from '@/dev/fakes/listenerSet';
 import type { PhoneStore } from '@/dev/fakes/phoneState';
-import type { LocalNotifications, NotificationResponse } from '@/src/device/notifications';
 
 export interface FakeNotifications extends LocalNotifications {
   emitResponse(response: NotificationResponse): void;
@@ -14,7 +15,9 @@ export function createFakeNotifications(store: PhoneStore): FakeNotifications {
     scheduleWeeklyReminder: async (weeklyReminder) => store.setState({ weeklyReminder }),
     cancelWeeklyReminder: async () => store.setState({ weeklyReminder: null }),
     async showNotification(notification) {
-      const others = store.getState().postedNotifications.filter(({ id }) => id !== notification.id);
+      const others = store
+        .getState()
+        .postedNotifications.filter(({ id }) => id !== notification.id);
       store.setState({ postedNotifications: [...others, notification] });
     },
     subscribeToResponses: subscribe,

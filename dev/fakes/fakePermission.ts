@@ -1,5 +1,6 @@
-import type { PhoneStore } from '@/dev/fakes/phoneState';
 import type { PermissionStatus } from '@/src/device/permission';
+
+import type { PhoneStore } from '@/dev/fakes/phoneState';
 
 interface PermissionMethods {
   getPermission(): Promise<PermissionStatus>;

@@ -1,3 +1,8 @@
+import { VideoUnavailableError } from '@/src/device/errors';
+import type { PhotoLibrary, PickedVideo, VideoAsset } from '@/src/device/photoLibrary';
+import { getTemporaryPath } from '@/src/device/storagePaths';
+import { getVideoFileExtension } from '@/src/utils/videoFileType';
+
 import {
   findAccessibleAsset,
   findVideoFile,
@@ -8,10 +13,6 @@ import {
 import { writeStoredFile } from '@/dev/fakes/fakeFileStorage';
 import type { PhoneBackend } from '@/dev/fakes/phoneBackend';
 import { type FakeAsset, sortAssetsNewestFirst } from '@/dev/fakes/phoneState';
-import { VideoUnavailableError } from '@/src/device/errors';
-import type { PhotoLibrary, PickedVideo, VideoAsset } from '@/src/device/photoLibrary';
-import { getTemporaryPath } from '@/src/device/storagePaths';
-import { getVideoFileExtension } from '@/src/utils/videoFileType';
 
 /** An empty resource, which makes the player report an error as it does for a deleted asset. */
 const UNPLAYABLE_URI = 'data:video/mp4,';

@@ -1,6 +1,7 @@
+import type { DownloadRequest, UploadRequest } from '@/src/device/fileTransfer';
+
 import type { FakeAsset, PhoneStore } from '@/dev/fakes/phoneState';
 import type { MediaFile } from '@/dev/photo-library-server/mediaFile';
-import type { DownloadRequest, UploadRequest } from '@/src/device/fileTransfer';
 
 /** The subset of `Map` that localStorage can also provide. */
 export interface KeyValueStore<Value> {

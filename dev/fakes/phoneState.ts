@@ -1,10 +1,10 @@
-import type { StoreApi } from 'zustand/vanilla';
-
-import type { MediaFile } from '@/dev/photo-library-server/mediaFile';
 import type { LocationFix } from '@/src/device/location';
 import type { ReactionNotification, WeeklyReminder } from '@/src/device/notifications';
 import type { PermissionStatus } from '@/src/device/permission';
 import type { PhotoLibraryAccess } from '@/src/device/photoLibrary';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { MediaFile } from '@/dev/photo-library-server/mediaFile';
 
 export type NetworkType = 'wifi' | 'mobile' | 'offline';
 
@@ -55,5 +55,7 @@ export const INITIAL_PHONE_STATE: PhoneState = {
 };
 
 export function sortAssetsNewestFirst(assets: FakeAsset[]): FakeAsset[] {
-  return [...assets].sort((first, second) => (second.recordedAtMs ?? 0) - (first.recordedAtMs ?? 0));
+  return [...assets].sort(
+    (first, second) => (second.recordedAtMs ?? 0) - (first.recordedAtMs ?? 0),
+  );
 }

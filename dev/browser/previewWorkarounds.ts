@@ -1,0 +1,28 @@
+import '@/dev/browser/preview.css';
+
+import { TextInput } from 'react-native';
+
+/** BottomSheetTextInput calls this method on blur; react-native-web has only its former name. */
+function aliasFocusedInputGetter(): void {
+  const { currentlyFocusedField } = TextInput.State as { currentlyFocusedField: unknown };
+  Object.assign(TextInput.State, { currentlyFocusedInput: currentlyFocusedField });
+}
+
+/**
+ * A browser rejects `play()` when a pause or a new source interrupts it, or autoplay is blocked.
+ * expo-video drops that promise, so each rejection would surface as an uncaught error.
+ */
+function ignoreInterruptedPlayback(): void {
+  const browserPlay = HTMLMediaElement.prototype.play;
+  HTMLMediaElement.prototype.play = function play() {
+    return browserPlay.call(this).catch((error: DOMException) => {
+      // NotSupportedError also fires the element's `error` event, which the player reports.
+      if (!['AbortError', 'NotAllowedError', 'NotSupportedError'].includes(error.name)) throw error;
+    });
+  };
+}
+
+export function installPreviewWorkarounds(): void {
+  aliasFocusedInputGetter();
+  ignoreInterruptedPlayback();
+}

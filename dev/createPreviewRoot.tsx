@@ -1,0 +1,33 @@
+import { App } from '@/app/App';
+import type { ComponentType, ReactElement } from 'react';
+
+import { createBrowserPhone } from '@/dev/browser/createBrowserPhone';
+import { FakeSystemPicker } from '@/dev/browser/FakeSystemPicker';
+import { createLibraryControls } from '@/dev/browser/libraryControls';
+import { SERVER_URL } from '@/dev/browser/previewSettings';
+import { installPreviewWorkarounds } from '@/dev/browser/previewWorkarounds';
+import { simulateSafeArea } from '@/dev/browser/safeArea';
+import { createAppServices } from '@/src/services/appServices';
+
+/** Builds the app on a fake phone, and exposes that phone's controls as `window.devControls`. */
+export function createPreviewRoot(isFramed: boolean): ComponentType {
+  installPreviewWorkarounds();
+  const device = createBrowserPhone();
+  const services = createAppServices({ device, serverUrl: SERVER_URL });
+
+  window.devControls = {
+    ...device.controls,
+    ...createLibraryControls(device.controls),
+    setSafeAreaInsets: simulateSafeArea(isFramed),
+    runBackgroundTask: () => Promise.resolve(),
+  };
+
+  return function PreviewRoot(): ReactElement {
+    return (
+      <>
+        <App services={services} />
+        <FakeSystemPicker controls={device.controls} />
+      </>
+    );
+  };
+}

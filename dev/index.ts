@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+
+import { createPreviewRoot } from '@/dev/createPreviewRoot';
+import { PhoneFramePage } from '@/dev/frame/PhoneFramePage';
+
+const FRAME_MIN_WINDOW_WIDTH = 720;
+
+// A wide window shows the frame page, which loads this bundle again inside a phone-sized iframe.
+const isFramed = window.parent !== window;
+const showsFramePage = !isFramed && window.innerWidth >= FRAME_MIN_WINDOW_WIDTH;
+
+registerRootComponent(showsFramePage ? PhoneFramePage : createPreviewRoot(isFramed));
