@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+
+import { PasswordResetScreen } from '@/app/auth/PasswordResetScreen';
+import { SignInScreen } from '@/app/auth/SignInScreen';
+
+import { RootStack } from './RootStack';
+
+export function AuthNavigator(): ReactElement {
+  return (
+    <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Screen name="SignIn" component={SignInScreen} />
+      <RootStack.Screen name="PasswordReset" component={PasswordResetScreen} />
+    </RootStack.Navigator>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { UploadConsentHost } from '@/components/backup/UploadConsentHost';
+import { SocialEventsHost } from '@/components/feed/SocialEventsHost';
+import { ImportProgressHost } from '@/components/import/ImportProgressHost';
+
+/** Overlays and listeners that outlive any one screen. */
+export function AccountHosts(): ReactElement {
+  return (
+    <>
+      <ImportProgressHost />
+      <UploadConsentHost />
+      <SocialEventsHost />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export function UploadConsentHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SocialEventsHost(): null {
+  return null;
+}

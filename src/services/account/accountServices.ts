@@ -1,0 +1,60 @@
+import { createApiClient, type ApiClient, type TokenProvider } from '@/src/api/client';
+import type { Profile } from '@/src/api/types';
+import { deleteAccountDatabase, openAccountDatabase } from '@/src/db/accountDatabase';
+import type { Database } from '@/src/db/connection';
+import { getAccountDirectory } from '@/src/device/storagePaths';
+import type { AppServices } from '@/src/services/appServices';
+import { createTokenProvider } from '@/src/services/auth/tokenProvider';
+import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
+import { loadPreferencesStore, type PreferencesStore } from '@/src/store/preferencesStore';
+import { loadProfileStore, type ProfileStore } from '@/src/store/profileStore';
+
+import { createAccountStorage, type AccountStorage } from './accountStorage';
+import { createProfileService, type ProfileService } from './profileService';
+
+/** The services of one signed-in user. Nothing in it is shared with another user of the device. */
+export interface AccountServices extends AppServices {
+  userId: string;
+  api: ApiClient;
+  tokens: TokenProvider;
+  database: Database;
+  storage: AccountStorage;
+  preferencesStore: PreferencesStore;
+  profileStore: ProfileStore;
+  profile: ProfileService;
+}
+
+export async function createAccountServices(
+  app: AppServices,
+  user: Profile,
+): Promise<AccountServices> {
+  const userId = user.id;
+  const storage = createAccountStorage(userId);
+  const [database, preferencesStore, profileStore] = await Promise.all([
+    openAccountDatabase(userId),
+    loadPreferencesStore(storage),
+    loadProfileStore(storage, user),
+  ]);
+  const tokens = createTokenProvider(app, userId);
+  const api = createApiClient(app.serverUrl, tokens);
+  const core = { ...app, userId, api, tokens, database, storage, preferencesStore, profileStore };
+
+  const profile = createProfileService(core);
+  return { ...core, profile };
+}
+
+/** Starts the services that talk to the server, and returns the function that stops them. */
+export function startNetworkServices(services: AccountServices): () => void {
+  services.profile
+    .syncProfile()
+    .catch((error: unknown) => reportUnexpectedError(services.crashReporter, error));
+  return () => undefined;
+}
+
+/** Signs out and deletes the user's library, files, preferences and feed cache from this device. */
+export async function eraseAccountData(services: AccountServices): Promise<void> {
+  await services.auth.signOut();
+  await services.storage.eraseItems();
+  await deleteAccountDatabase(services.userId);
+  await services.device.fileStorage.deleteDirectory(getAccountDirectory(services.userId));
+}
