@@ -4,8 +4,9 @@ import type { StyleProp, TextStyle } from 'react-native';
 
 import { useTheme } from '@/components/ui/ThemeProvider';
 import type { ColorName } from '@/src/theme';
+import type { IconName } from '@/src/types/icons';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
