@@ -1,4 +1,5 @@
 from datetime import timedelta
+from uuid import UUID
 
 from django.utils import timezone
 from rest_framework.authentication import BaseAuthentication
@@ -25,8 +26,11 @@ class DeviceSessionAuthentication(BaseAuthentication):
 
 
 def authenticate_access_token(access_token: str) -> DeviceSession:
-    """Returns the token's session and user in one primary-key query."""
-    session_id = decode_token(AccessToken, access_token)[SESSION_ID_CLAIM]
+    return get_active_session(UUID(decode_token(AccessToken, access_token)[SESSION_ID_CLAIM]))
+
+
+def get_active_session(session_id: UUID) -> DeviceSession:
+    """Returns the session and its user in one primary-key query."""
     sessions = DeviceSession.objects.select_related("user")
     try:
         session = sessions.get(id=session_id, user__is_active=True)

@@ -13,6 +13,13 @@ class WeightUnit(models.TextChoices):
     LB = "lb"
 
 
+class TrainingStyle(models.TextChoices):
+    POWERLIFTING = "powerlifting"
+    OLYMPIC_LIFTING = "olympicLifting"
+    BODYBUILDING = "bodybuilding"
+    CROSSFIT = "crossfit"
+
+
 class UserManager(BaseUserManager["User"]):
     @classmethod
     def normalize_email(cls, email: str | None) -> str:

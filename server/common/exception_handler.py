@@ -6,6 +6,7 @@ from django.core.exceptions import PermissionDenied
 from django.db import OperationalError
 from django.http import Http404
 from django.template.defaultfilters import pluralize
+from kombu.exceptions import OperationalError as BrokerError
 from redis import RedisError
 from rest_framework import exceptions
 from rest_framework.response import Response
@@ -45,7 +46,7 @@ def convert_exception(exception: Exception) -> ApiError | None:
             return ApiError(404, "not_found", "Not found.")
         case PermissionDenied():
             return ApiError(403, "permission_denied", "You don't have access to this.")
-        case OperationalError() | RedisError():
+        case OperationalError() | RedisError() | BrokerError():
             logger.error("PostgreSQL or Redis is unavailable", exc_info=exception)
             return ApiError(503, "service_unavailable", "Liftreel is busy. Try again in a moment.")
     return None

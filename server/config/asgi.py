@@ -1,10 +1,20 @@
+import logging
 import os
 
 from channels.routing import ProtocolTypeRouter
 from django.core.asgi import get_asgi_application
 
+from common.log_redaction import redact_record_arguments
+
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 # ASGI runs each request in its own thread, which exhausts PostgreSQL's connections without a pool.
 os.environ.setdefault("DATABASE_POOL_SIZE", "10")
 
-application = ProtocolTypeRouter({"http": get_asgi_application()})
+logging.getLogger("uvicorn.access").addFilter(redact_record_arguments)
+
+# This call loads the app registry, which the import below needs.
+http_application = get_asgi_application()
+
+from notifications.consumers import EventConsumer  # noqa: E402
+
+application = ProtocolTypeRouter({"http": http_application, "websocket": EventConsumer.as_asgi()})

@@ -137,6 +137,8 @@ CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE = {
     task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
     for task, interval in [
+        ("accounts.tasks.requeue_account_purges", timedelta(hours=1)),
+        ("accounts.tasks.delete_expired_credentials", timedelta(hours=6)),
         ("backup.tasks.requeue_stalled_work", timedelta(minutes=1)),
         ("backup.tasks.delete_discarded_objects", timedelta(minutes=5)),
         ("backup.tasks.remove_abandoned_uploads", timedelta(hours=1)),
@@ -201,6 +203,11 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
     "DEFAULT_THROTTLE_RATES": {
+        # Per IP address, which a whole gym may share. accounts.rate_limits stops guessing.
+        "sign_up": "300/hour",
+        "sign_in": "600/hour",
+        "password_reset": "120/hour",
+        # Per user.
         "pairing_code_create": "10/minute",
         "pairing_code_redeem": "5/minute",
         "pairing_code_redeem_sustained": "20/hour",
@@ -218,5 +225,29 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
-    "POSTPROCESSING_HOOKS": ["common.schema.add_error_responses"],
+    "POSTPROCESSING_HOOKS": [
+        "notifications.schema.add_message_unions",
+        "common.schema.add_error_responses",
+    ],
+}
+
+# Logging
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "common.log_redaction.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        },
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": env.str("LOG_LEVEL", default="WARNING")},
+    "loggers": {
+        "django": {"handlers": [], "level": "NOTSET"},
+        # The access log already has the 4xx responses that this logger reports as warnings.
+        "django.request": {"level": "ERROR"},
+        "uvicorn": {"handlers": [], "propagate": True},
+    },
 }

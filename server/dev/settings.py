@@ -46,3 +46,5 @@ WHITENOISE_USE_FINDERS = True
 WHITENOISE_AUTOREFRESH = True
 
 EMAIL_BACKEND = "dev.mail.ConsoleAndFileEmailBackend"
+# The worker would otherwise turn printed mail into log records.
+CELERY_WORKER_REDIRECT_STDOUTS = False

@@ -6,4 +6,6 @@ class NotificationsConfig(AppConfig):
     name = "notifications"
 
     def ready(self) -> None:
+        from notifications import receivers  # noqa: F401
+
         autodiscover_modules("websocket")

@@ -23,6 +23,10 @@ def get_user_group(user_id: UUID) -> str:
     return f"user.{user_id}"
 
 
+def get_session_group(session_id: UUID) -> str:
+    return f"session.{session_id}"
+
+
 def encode_message(message: Mapping[str, Any]) -> str:
     return json.dumps(message, cls=JSONEncoder)
 
@@ -32,6 +36,13 @@ def send_event(user_ids: Iterable[UUID], message: Mapping[str, Any]) -> None:
     recipient_ids = list(dict.fromkeys(user_ids))
     text = encode_message(message)
     transaction.on_commit(lambda: publish_to_users(recipient_ids, text))
+
+
+def close_connections(session_ids: Iterable[UUID]) -> None:
+    """Closes the WebSockets of `session_ids` after the transaction commits."""
+    groups = [get_session_group(session_id) for session_id in session_ids]
+    event = {"type": "revoke.session"}
+    transaction.on_commit(lambda: async_to_sync(publish_to_groups)(groups, event))
 
 
 def publish_to_users(user_ids: list[UUID], text: str) -> None:
