@@ -3,6 +3,331 @@ info:
   title: Liftreel API
   version: 1.0.0
 paths:
+  /account:
+    get:
+      operationId: getAccount
+      tags:
+      - account
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    patch:
+      operationId: updateAccount
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedProfileRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: deleteAccount
+      tags:
+      - account
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /account/email-verification:
+    post:
+      operationId: requestEmailVerification
+      description: E-mails a code to the account's address.
+      tags:
+      - account
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /account/email-verification/confirm:
+    post:
+      operationId: confirmEmailVerification
+      tags:
+      - account
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/EmailVerificationConfirmRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/password-reset:
+    post:
+      operationId: requestPasswordReset
+      description: E-mails a code to a verified address. The response is the same
+        for any address.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/password-reset/confirm:
+    post:
+      operationId: confirmPasswordReset
+      description: Sets the password, revokes every session and signs this device
+        in.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordResetConfirmRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthSession'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/refresh:
+    post:
+      operationId: refreshSession
+      description: Issues new tokens, or responds with 401 `invalid_token` or `account_deleted`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthSession'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/signin:
+    post:
+      operationId: signIn
+      description: Signs a device in. Bad credentials are 401 `invalid_credentials`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthSession'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/signout:
+    post:
+      operationId: signOut
+      description: Revokes this device's tokens and closes its WebSocket.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /auth/signup:
+    post:
+      operationId: signUp
+      description: Creates an account and signs it in. A duplicate address is 409
+        `email_taken`.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SignUpRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AuthSession'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /clips/{id}:
     get:
       operationId: getClip
@@ -310,6 +635,60 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: The latest 100 notifications, newest first.
+      tags:
+      - notifications
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReadNotificationsRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /sync:
     get:
       operationId: getSyncPage
@@ -491,6 +870,53 @@ paths:
                 $ref: '#/components/schemas/ApiError'
 components:
   schemas:
+    AccountChangedMessage:
+      type: object
+      description: The result of GET /account has changed.
+      properties:
+        type:
+          enum:
+          - accountChanged
+          type: string
+          x-spec-enum-id: ed01a8d6efa6ebeb
+      required:
+      - type
+    AuthMessage:
+      type: object
+      description: The first message of a connection. `token` is an access token.
+      properties:
+        type:
+          enum:
+          - auth
+          type: string
+          x-spec-enum-id: 0cbbcf0a1db10da4
+        token:
+          type: string
+      required:
+      - token
+      - type
+    AuthSession:
+      type: object
+      properties:
+        accessToken:
+          type: string
+        refreshToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/User'
+      required:
+      - accessToken
+      - refreshToken
+      - user
+    ClientMessage:
+      oneOf:
+      - $ref: '#/components/schemas/AuthMessage'
+      - $ref: '#/components/schemas/PingMessage'
+      discriminator:
+        propertyName: type
+        mapping:
+          auth: '#/components/schemas/AuthMessage'
+          ping: '#/components/schemas/PingMessage'
     Clip:
       type: object
       properties:
@@ -756,6 +1182,143 @@ components:
       required:
       - kind
       - name
+    EmailVerificationConfirmRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
+    ErrorMessage:
+      type: object
+      description: The previous client message was rejected.
+      properties:
+        type:
+          enum:
+          - error
+          type: string
+          x-spec-enum-id: dec3cdc527ff75af
+        code:
+          type: string
+        message:
+          type: string
+        fieldErrors:
+          type: object
+          additionalProperties:
+            type: array
+            items:
+              type: string
+      required:
+      - code
+      - message
+      - type
+    NoticeMessage:
+      type: object
+      description: A push message. GET /notifications has a new or changed item.
+      properties:
+        type:
+          enum:
+          - notice
+          type: string
+          x-spec-enum-id: b177744353262f5f
+        title:
+          type: string
+        body:
+          type: string
+      required:
+      - body
+      - title
+      - type
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        actorId:
+          type: string
+          format: uuid
+        actorName:
+          type: string
+        clipId:
+          type: string
+          format: uuid
+        reactionKind:
+          enum:
+          - like
+          - fire
+          - strong
+          - clap
+          type: string
+          x-spec-enum-id: 47e7512beb33f474
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - actorId
+      - actorName
+      - clipId
+      - createdAt
+      - id
+      - reactionKind
+      - readAt
+    NotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        unreadCount:
+          type: integer
+      required:
+      - results
+      - unreadCount
+    NotificationsChangedMessage:
+      type: object
+      description: Notifications were read or deleted.
+      properties:
+        type:
+          enum:
+          - notificationsChanged
+          type: string
+          x-spec-enum-id: 16eca115a50f4b0b
+      required:
+      - type
+    PasswordResetConfirmRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+        password:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - code
+      - email
+      - password
+    PasswordResetRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
     PatchedClipUpdateRequest:
       type: object
       properties:
@@ -859,6 +1422,48 @@ components:
             type: string
             format: uuid
           maxItems: 20000
+    PatchedProfileRequest:
+      type: object
+      description: The account fields that the user edits.
+      properties:
+        displayName:
+          type: string
+          minLength: 2
+          maxLength: 30
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: d70e09bdb2435066
+        styles:
+          type: array
+          items:
+            enum:
+            - powerlifting
+            - olympicLifting
+            - bodybuilding
+            - crossfit
+            type: string
+            x-spec-enum-id: 8141d3cedccfe468
+        goals:
+          type: string
+          maxLength: 200
+        backupEnabled:
+          type: boolean
+        backupWifiOnly:
+          type: boolean
+        reminderEnabled:
+          type: boolean
+        reminderDay:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Sunday.
+        reminderTime:
+          type: string
+          minLength: 1
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
     PatchedTagInputRequest:
       type: object
       properties:
@@ -866,6 +1471,128 @@ components:
           type: string
           minLength: 1
           maxLength: 30
+    PingMessage:
+      type: object
+      properties:
+        type:
+          enum:
+          - ping
+          type: string
+          x-spec-enum-id: d564bd0b309a557a
+      required:
+      - type
+    PongMessage:
+      type: object
+      properties:
+        type:
+          enum:
+          - pong
+          type: string
+          x-spec-enum-id: ecb397a11046cf26
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - serverTime
+      - type
+    ReadNotificationsRequest:
+      type: object
+      properties:
+        ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Omit to mark every notification as read.
+          maxItems: 100
+    ReadyMessage:
+      type: object
+      description: The connection is authenticated and receives events from now on.
+      properties:
+        type:
+          enum:
+          - ready
+          type: string
+          x-spec-enum-id: d28c4d24a671a61e
+        serverTime:
+          type: string
+          format: date-time
+      required:
+      - serverTime
+      - type
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+          maxLength: 1000
+      required:
+      - refreshToken
+    ServerMessage:
+      oneOf:
+      - $ref: '#/components/schemas/ReadyMessage'
+      - $ref: '#/components/schemas/PongMessage'
+      - $ref: '#/components/schemas/ErrorMessage'
+      - $ref: '#/components/schemas/NoticeMessage'
+      - $ref: '#/components/schemas/AccountChangedMessage'
+      - $ref: '#/components/schemas/NotificationsChangedMessage'
+      - $ref: '#/components/schemas/SyncMessage'
+      discriminator:
+        propertyName: type
+        mapping:
+          ready: '#/components/schemas/ReadyMessage'
+          pong: '#/components/schemas/PongMessage'
+          error: '#/components/schemas/ErrorMessage'
+          notice: '#/components/schemas/NoticeMessage'
+          accountChanged: '#/components/schemas/AccountChangedMessage'
+          notificationsChanged: '#/components/schemas/NotificationsChangedMessage'
+          sync: '#/components/schemas/SyncMessage'
+    SignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - email
+      - password
+    SignUpRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 8
+          maxLength: 128
+      required:
+      - email
+      - password
+    SyncMessage:
+      type: object
+      description: The library changed. A device whose cursor is below `revision`
+        should call GET /sync.
+      properties:
+        type:
+          enum:
+          - sync
+          type: string
+          x-spec-enum-id: 5a284ce48126287f
+        revision:
+          type: integer
+      required:
+      - revision
+      - type
     SyncPage:
       type: object
       properties:
@@ -935,6 +1662,70 @@ components:
       required:
       - id
       - type
+    User:
+      type: object
+      description: The signed-in user's own account.
+      properties:
+        displayName:
+          type: string
+          description: Empty until onboarding is complete.
+        units:
+          enum:
+          - kg
+          - lb
+          type: string
+          x-spec-enum-id: d70e09bdb2435066
+        styles:
+          type: array
+          items:
+            enum:
+            - powerlifting
+            - olympicLifting
+            - bodybuilding
+            - crossfit
+            type: string
+            x-spec-enum-id: 8141d3cedccfe468
+        goals:
+          type: string
+          maxLength: 200
+        backupEnabled:
+          type: boolean
+        backupWifiOnly:
+          type: boolean
+        reminderEnabled:
+          type: boolean
+        reminderDay:
+          type: integer
+          maximum: 6
+          minimum: 0
+          description: 0 is Sunday.
+        reminderTime:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+        emailVerified:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - backupEnabled
+      - backupWifiOnly
+      - createdAt
+      - displayName
+      - email
+      - emailVerified
+      - goals
+      - id
+      - reminderDay
+      - reminderEnabled
+      - reminderTime
+      - styles
+      - units
     ApiError:
       type: object
       properties:

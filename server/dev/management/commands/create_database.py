@@ -1,6 +1,8 @@
 from typing import Any
 
 import psycopg
+import redis
+from django.conf import settings
 from django.core.management.base import BaseCommand, CommandError, CommandParser
 from django.db import connection
 from psycopg import sql
@@ -11,13 +13,18 @@ class Command(BaseCommand):
     requires_system_checks = []
 
     def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--reset", action="store_true", help="Drop the database first.")
+        parser.add_argument(
+            "--reset",
+            action="store_true",
+            help="First drop the database and the REDIS_KEY_PREFIX keys.",
+        )
 
     def handle(self, *args: Any, **options: Any) -> None:
         name = connection.settings_dict["NAME"]
         identifier = sql.Identifier(name)
         with connect_to_maintenance_database() as server:
             if options["reset"]:
+                delete_redis_keys()
                 server.execute(
                     sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(identifier)
                 )
@@ -36,3 +43,12 @@ def connect_to_maintenance_database() -> psycopg.Connection[Any]:
     except psycopg.OperationalError as error:
         reason = str(error).splitlines()[0]
         raise CommandError(f"Cannot connect to PostgreSQL at DATABASE_URL: {reason}") from error
+
+
+def delete_redis_keys() -> None:
+    try:
+        with redis.Redis.from_url(settings.REDIS_URL) as client:
+            for key in client.scan_iter(f"{settings.REDIS_KEY_PREFIX}:*", count=1000):
+                client.delete(key)
+    except redis.ConnectionError as error:
+        raise CommandError(f"Cannot connect to Redis at REDIS_URL: {error}") from error
