@@ -1,0 +1,22 @@
+import type { Clip, ClipTag } from '@/src/types/library';
+
+export interface ExerciseSummary {
+  tag: ClipTag;
+  clipCount: number;
+  latestSessionDate: string;
+  /** The heaviest clip, else the one with the most reps, else the first. */
+  bestClip: Clip;
+}
+
+/** `oneRepMax` measures sets with a weight, in kilograms; `reps` measures sets without one. */
+export type ProgressMetric = 'oneRepMax' | 'reps';
+
+/** The best set of one session. */
+export interface ProgressPoint {
+  sessionDate: string;
+  value: number;
+  clipId: string;
+  isPR: boolean;
+}
+
+export type ProgressSeries = Record<ProgressMetric, ProgressPoint[]>;
