@@ -31,7 +31,7 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
       onError(error, _variables, _result, mutation) {
         if (mutation.meta?.handlesError) return;
         reportUnexpectedError(crashReporter, error);
-        showToast({ title: getErrorMessage(error), tone: 'danger' });
+        showToast({ title: getErrorMessage(error), tone: 'error' });
       },
     }),
   });
