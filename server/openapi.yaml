@@ -80,6 +80,28 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /account/cloud-copies:
+    delete:
+      operationId: removeCloudCopies
+      tags:
+      - account
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /account/email-verification:
     post:
       operationId: requestEmailVerification
@@ -122,6 +144,32 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/User'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /account/storage:
+    get:
+      operationId: getStorageUsage
+      tags:
+      - account
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StorageUsage'
           description: ''
         4XX:
           description: The request was rejected.
@@ -470,6 +518,117 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /clips/{id}/download-url:
+    get:
+      operationId: getDownloadUrl
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OriginalDownload'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clips/{id}/upload-url:
+    post:
+      operationId: createUploadUrl
+      description: 'Error codes: already_uploaded, clip_too_large, clip_too_long,
+        quota_exceeded.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UploadUrlInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UploadTarget'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clips/{id}/uploaded:
+    post:
+      operationId: completeUpload
+      description: |-
+        Idempotent, so a restarted app can ask whether its upload arrived.
+
+        Error codes: upload_missing, upload_incomplete, storage_unavailable.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clip'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /collections/{id}:
     get:
       operationId: getCollection
@@ -677,6 +836,39 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /poster-urls:
+    post:
+      operationId: getPosterUrls
+      description: Omits clips that have no poster for their current trim.
+      tags:
+      - poster-urls
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PosterUrlsInputRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PosterUrls'
+          description: ''
         4XX:
           description: The request was rejected.
           content:
@@ -1290,6 +1482,24 @@ components:
           x-spec-enum-id: 16eca115a50f4b0b
       required:
       - type
+    OriginalDownload:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        expiresAt:
+          type: string
+          format: date-time
+        fileName:
+          type: string
+        sizeBytes:
+          type: integer
+      required:
+      - expiresAt
+      - fileName
+      - sizeBytes
+      - url
     PasswordResetConfirmRequest:
       type: object
       properties:
@@ -1495,6 +1705,47 @@ components:
       required:
       - serverTime
       - type
+    PosterUrl:
+      type: object
+      properties:
+        clipId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          format: uri
+        expiresAt:
+          type: string
+          format: date-time
+        timeSec:
+          type: number
+          format: double
+          description: The trim start, or 0.
+      required:
+      - clipId
+      - expiresAt
+      - timeSec
+      - url
+    PosterUrls:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/PosterUrl'
+      required:
+      - results
+    PosterUrlsInputRequest:
+      type: object
+      properties:
+        clipIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 200
+      required:
+      - clipIds
     ReadNotificationsRequest:
       type: object
       properties:
@@ -1578,6 +1829,28 @@ components:
       required:
       - email
       - password
+    StorageUsage:
+      type: object
+      properties:
+        usedBytes:
+          type: integer
+        quotaBytes:
+          type: integer
+        backedUpClipCount:
+          type: integer
+        sharedClipCount:
+          type: integer
+        maxClipBytes:
+          type: integer
+        maxClipDurationSec:
+          type: integer
+      required:
+      - backedUpClipCount
+      - maxClipBytes
+      - maxClipDurationSec
+      - quotaBytes
+      - sharedClipCount
+      - usedBytes
     SyncMessage:
       type: object
       description: The library changed. A device whose cursor is below `revision`
@@ -1662,6 +1935,37 @@ components:
       required:
       - id
       - type
+    UploadTarget:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        headers:
+          type: object
+          additionalProperties:
+            type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - headers
+      - url
+    UploadUrlInputRequest:
+      type: object
+      properties:
+        sizeBytes:
+          type: integer
+          minimum: 1
+        contentType:
+          type: string
+          minLength: 1
+          maxLength: 100
+          pattern: ^video/[a-zA-Z0-9.+-]+$
+      required:
+      - contentType
+      - sizeBytes
     User:
       type: object
       description: The signed-in user's own account.

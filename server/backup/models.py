@@ -1,5 +1,5 @@
 import uuid
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from django.db import models
 from django.utils import timezone
@@ -44,6 +44,10 @@ class StoredVideo(models.Model):
     def original_key(self) -> str:
         return f"{self.key_prefix}original{self.file_extension}"
 
+    @property
+    def upload_deadline(self) -> datetime:
+        return self.created_at + UPLOAD_LIFETIME
+
 
 class PendingUpload(StoredVideo):
     """An issued upload URL. A clip can have several, since two devices may hold its video."""
@@ -68,6 +72,10 @@ class CloudCopy(StoredVideo):
 
     def __str__(self) -> str:
         return f"Cloud copy of clip {self.clip_id}"
+
+    @property
+    def is_verified(self) -> bool:
+        return bool(self.rendition_key)
 
 
 class ProcessingJob(models.Model):

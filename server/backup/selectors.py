@@ -38,7 +38,7 @@ class PosterUrl:
     clip_id: UUID
     url: str
     expires_at: datetime
-    cache_key: str
+    time_sec: float
 
 
 def get_storage_usage(owner_id: UUID) -> StorageUsage:
@@ -79,11 +79,10 @@ def get_original_download(owner_id: UUID, clip_id: UUID) -> OriginalDownload:
 
 
 def get_poster_urls(owner_id: UUID, clip_ids: list[UUID]) -> list[PosterUrl]:
-    """Omits clips that have no poster or belong to another user."""
-    copies = CloudCopy.objects.filter(clip__owner_id=owner_id, clip_id__in=clip_ids)
+    """Omits other users' clips, and clips that have no poster for their current trim."""
+    clips = Clip.objects.filter(owner_id=owner_id, id__in=clip_ids, cloud_copy__matches_trim=True)
+    rows = clips.values_list("id", "trim_start_sec", "cloud_copy__poster_key")
     return [
-        PosterUrl(clip_id, *sign_download_url(poster_key), cache_key=poster_key)
-        for clip_id, poster_key in copies.exclude(poster_key="").values_list(
-            "clip_id", "poster_key"
-        )
+        PosterUrl(clip_id, *sign_download_url(poster_key), time_sec=trim_start_sec or 0)
+        for clip_id, trim_start_sec, poster_key in rows
     ]
