@@ -2,11 +2,16 @@ import type {
   ClipChanges,
   ClipDetails,
   ClipMetadata,
+  Collection,
   CollectionChanges,
-  NewCollection,
 } from '@/src/types/library';
 
 export type EntityType = 'tag' | 'clip' | 'collection';
+
+export interface EntityReference {
+  entityType: EntityType;
+  entityId: string;
+}
 
 interface Mutation<Entity extends EntityType, Operation extends string, Payload> {
   entityType: Entity;
@@ -20,7 +25,7 @@ export type OutboxMutation =
   | Mutation<'tag', 'create' | 'update', { name: string }>
   | Mutation<'clip', 'create', ClipMetadata & ClipDetails & { tagIds: string[] }>
   | Mutation<'clip', 'update', ClipChanges>
-  | Mutation<'collection', 'create', Omit<NewCollection, 'id'>>
+  | Mutation<'collection', 'create', Pick<Collection, 'name' | 'kind' | 'clipIds' | 'updatedAt'>>
   | Mutation<'collection', 'update', CollectionChanges>
   | Mutation<EntityType, 'delete', null>;
 

@@ -13,3 +13,19 @@ export function applyMembershipChanges(
   const memberIds = union(difference(clipIds, removeClipIds), addClipIds);
   return union(intersection(clipOrder, memberIds), memberIds);
 }
+
+/** Inserts each local-only member into `serverIds`, after the member that precedes it locally. */
+export function insertLocalOnlyMembers(
+  serverIds: readonly string[],
+  localIds: readonly string[],
+  localOnlyIds: ReadonlySet<string>,
+): string[] {
+  const leadingIds: string[] = [];
+  const successorsById = new Map(serverIds.map((id): [string, string[]] => [id, []]));
+  let successors = leadingIds;
+  for (const id of localIds) {
+    successors = successorsById.get(id) ?? successors;
+    if (localOnlyIds.has(id) && !successorsById.has(id)) successors.push(id);
+  }
+  return [...leadingIds, ...[...successorsById].flat(2)];
+}

@@ -44,7 +44,7 @@ CREATE INDEX clips_by_reps ON clips (reps, weight_kg);
 CREATE INDEX clips_by_fingerprint ON clips (fingerprint);
 CREATE INDEX clips_by_local_asset ON clips (local_asset_id);
 CREATE INDEX clips_by_backup_state ON clips (backup_state, session_date, recorded_at, id);
-CREATE INDEX local_only_clips ON clips (id) WHERE exists_on_server = 0;
+CREATE INDEX local_only_clips ON clips (recorded_at) WHERE exists_on_server = 0;
 
 CREATE TABLE tags (
   id TEXT PRIMARY KEY,
@@ -121,16 +121,6 @@ CREATE TABLE outbox (
 ) STRICT;
 
 CREATE INDEX outbox_by_entity ON outbox (entity_id);
-
--- A pulled clip's tags, or a pulled collection's clips, whose own rows are on a later page.
-CREATE TABLE unresolved_members (
-  parent_id TEXT NOT NULL,
-  member_id TEXT NOT NULL,
-  position INTEGER NOT NULL,
-  PRIMARY KEY (parent_id, member_id)
-) STRICT, WITHOUT ROWID;
-
-CREATE INDEX unresolved_members_by_member ON unresolved_members (member_id);
 
 CREATE TABLE sync_state (
   id INTEGER PRIMARY KEY CHECK (id = 1),

@@ -4,7 +4,7 @@ import {
   enqueueMutations,
   filterServerIds,
 } from '@/src/db/repositories/outboxRepository';
-import { insertRows, updateRows } from '@/src/db/repositories/sqlHelpers';
+import { insertRows, JSON_LIST, updateRows } from '@/src/db/repositories/sqlHelpers';
 import type { Collection, CollectionChanges, NewCollection } from '@/src/types/library';
 import { applyMembershipChanges } from '@/src/utils/collectionOrder';
 
@@ -48,6 +48,19 @@ export async function findCollectionById(
 export async function listCollections(queryable: Queryable): Promise<Collection[]> {
   const rows = await queryable.getAll<CollectionRow>(
     `SELECT ${COLLECTION_COLUMNS} FROM collections ORDER BY updated_at DESC, id`,
+  );
+  return rows.map(mapCollectionRow);
+}
+
+/** Lists the collections that contain any of `clipIds`. */
+export async function listCollectionsWithClips(
+  queryable: Queryable,
+  clipIds: readonly string[],
+): Promise<Collection[]> {
+  const rows = await queryable.getAll<CollectionRow>(
+    `SELECT ${COLLECTION_COLUMNS} FROM collections
+     WHERE id IN (SELECT collection_id FROM collection_clips WHERE clip_id IN ${JSON_LIST})`,
+    [JSON.stringify(clipIds)],
   );
   return rows.map(mapCollectionRow);
 }

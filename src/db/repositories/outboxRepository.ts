@@ -1,6 +1,6 @@
 import type { Queryable, Transaction } from '@/src/db/connection';
 import { insertRows, JSON_LIST, selectIds, updateRows } from '@/src/db/repositories/sqlHelpers';
-import type { EntityType, OutboxEntry, OutboxMutation } from '@/src/types/outbox';
+import type { EntityReference, EntityType, OutboxEntry, OutboxMutation } from '@/src/types/outbox';
 
 type OutboxRow = Omit<OutboxEntry, 'payload'> & { payload: string };
 
@@ -51,6 +51,19 @@ export async function deleteEntry(transaction: Transaction, sequence: number): P
   await transaction.run('DELETE FROM outbox WHERE sequence = ?', [sequence]);
 }
 
+/** Gives `entry` the payload of `laterEntry`, which it replaces. */
+export async function squashEntries(
+  transaction: Transaction,
+  entry: OutboxEntry,
+  laterEntry: OutboxEntry,
+): Promise<void> {
+  await transaction.run('UPDATE outbox SET payload = ? WHERE sequence = ?', [
+    JSON.stringify(laterEntry.payload),
+    entry.sequence,
+  ]);
+  await deleteEntry(transaction, laterEntry.sequence);
+}
+
 /** Returns the ids among `entityIds` whose rows exist on the server, in the given order. */
 export function filterServerIds(
   queryable: Queryable,
@@ -79,6 +92,15 @@ export function setExistsOnServer(
   return updateRows(transaction, TABLE_BY_ENTITY_TYPE[entityType], entityIds, {
     exists_on_server: Number(existsOnServer),
   });
+}
+
+/** Records that the server lacks a row, and drops the row's pending entries. */
+export async function markLocalOnly(
+  transaction: Transaction,
+  { entityType, entityId }: EntityReference,
+): Promise<void> {
+  await transaction.run('DELETE FROM outbox WHERE entity_id = ?', [entityId]);
+  await setExistsOnServer(transaction, entityType, [entityId], false);
 }
 
 /** Deletes rows and their pending entries from this device, without telling the server. */

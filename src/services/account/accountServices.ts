@@ -1,11 +1,12 @@
 import { createApiClient, type ApiClient, type TokenProvider } from '@/src/api/client';
+import { createRealtimeClient, type RealtimeClient } from '@/src/api/realtimeClient';
 import type { Profile } from '@/src/api/types';
 import { deleteAccountDatabase, openAccountDatabase } from '@/src/db/accountDatabase';
 import type { Database } from '@/src/db/connection';
 import { getAccountDirectory } from '@/src/device/storagePaths';
 import type { AppServices } from '@/src/services/appServices';
 import { createTokenProvider } from '@/src/services/auth/tokenProvider';
-import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
+import { createSyncService, type SyncService } from '@/src/services/sync/syncService';
 import { loadPreferencesStore, type PreferencesStore } from '@/src/store/preferencesStore';
 import { loadProfileStore, type ProfileStore } from '@/src/store/profileStore';
 
@@ -22,6 +23,8 @@ export interface AccountServices extends AppServices {
   preferencesStore: PreferencesStore;
   profileStore: ProfileStore;
   profile: ProfileService;
+  realtime: RealtimeClient;
+  sync: SyncService;
 }
 
 export async function createAccountServices(
@@ -40,15 +43,15 @@ export async function createAccountServices(
   const core = { ...app, userId, api, tokens, database, storage, preferencesStore, profileStore };
 
   const profile = createProfileService(core);
-  return { ...core, profile };
+  const realtime = createRealtimeClient(core);
+  const sync = createSyncService({ ...core, profile, realtime });
+  return { ...core, profile, realtime, sync };
 }
 
 /** Starts the services that talk to the server, and returns the function that stops them. */
 export function startNetworkServices(services: AccountServices): () => void {
-  services.profile
-    .syncProfile()
-    .catch((error: unknown) => reportUnexpectedError(services.crashReporter, error));
-  return () => undefined;
+  const stopFunctions = [services.sync.start(), services.realtime.start()];
+  return () => stopFunctions.forEach((stop) => stop());
 }
 
 /** Signs out and deletes the user's library, files, preferences and feed cache from this device. */
