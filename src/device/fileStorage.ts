@@ -10,3 +10,11 @@ export interface FileStorage {
   /** Deletes recursively. Does nothing if `path` does not exist. */
   deleteDirectory(path: string): Promise<void>;
 }
+
+/** Both systems refuse writes before the free space reaches 0. */
+const MIN_AVAILABLE_BYTES = 100 * 1024 ** 2;
+
+/** Tells whether a write that failed did so for lack of space. */
+export function isStorageFull(availableBytes: number): boolean {
+  return availableBytes < MIN_AVAILABLE_BYTES;
+}

@@ -3,6 +3,7 @@ import type { LocalVideo } from '@/src/device/localVideo';
 /** `undetermined` and `denied` mean the same as in `PermissionStatus`. */
 export type PhotoLibraryAccess = 'undetermined' | 'full' | 'limited' | 'denied';
 
+/** Each is 0 when the system does not know it. */
 export interface VideoProperties {
   durationSec: number;
   /** Pixels as displayed, after rotation. */
@@ -56,7 +57,7 @@ export interface PhotoLibrary {
   requestAccess(): Promise<PhotoLibraryAccess>;
   /** Lets the user change which videos limited access covers. */
   changeLimitedSelection(): Promise<void>;
-  /** Reports that assets were added, edited or deleted. Requires full or limited access. */
+  /** Reports that the assets or the access to them may have changed. */
   subscribe(listener: () => void): () => void;
 
   /** Lists accessible videos, newest first. Requires full or limited access. */

@@ -44,3 +44,8 @@ export function getBaseFingerprint(fingerprint: string): string {
   const separatorIndex = fingerprint.indexOf(ORDINAL_SEPARATOR);
   return separatorIndex === -1 ? fingerprint : fingerprint.slice(0, separatorIndex);
 }
+
+/** Returns false when `fingerprint` was computed from the byte size. */
+export function hasRecordingTime(fingerprint: string): boolean {
+  return !fingerprint.startsWith('b');
+}
