@@ -7,13 +7,13 @@ import { createLibraryControls } from '@/dev/browser/libraryControls';
 import { SERVER_URL } from '@/dev/browser/previewSettings';
 import { installPreviewWorkarounds } from '@/dev/browser/previewWorkarounds';
 import { simulateSafeArea } from '@/dev/browser/safeArea';
-import { createAppServices } from '@/src/services/appServices';
+import { createServiceContainer } from '@/src/services/serviceContainer';
 
 /** Builds the app on a fake phone, and exposes that phone's controls as `window.devControls`. */
 export function createPreviewRoot(isFramed: boolean): ComponentType {
   installPreviewWorkarounds();
   const device = createBrowserPhone();
-  const services = createAppServices({ device, serverUrl: SERVER_URL });
+  const container = createServiceContainer({ device, serverUrl: SERVER_URL });
 
   window.devControls = {
     ...device.controls,
@@ -25,7 +25,7 @@ export function createPreviewRoot(isFramed: boolean): ComponentType {
   return function PreviewRoot(): ReactElement {
     return (
       <>
-        <App services={services} />
+        <App container={container} />
         <FakeSystemPicker controls={device.controls} />
       </>
     );

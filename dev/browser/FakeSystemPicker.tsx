@@ -1,6 +1,5 @@
 import '@/dev/browser/fakeSystemPicker.css';
 
-import { format } from 'date-fns';
 import { xor } from 'es-toolkit';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
@@ -11,6 +10,7 @@ import { getFrameUri, storeMediaFile } from '@/dev/browser/mediaClient';
 import { type PickerRequest, pickerStore } from '@/dev/browser/pickerStore';
 import type { PhoneControls } from '@/dev/fakes/createFakePhone';
 import { type FakeAsset, sortAssetsNewestFirst } from '@/dev/fakes/phoneState';
+import { formatDuration } from '@/src/utils/formatDuration';
 
 interface AssetCellProps {
   asset: FakeAsset;
@@ -30,7 +30,7 @@ function AssetCell({ asset: { id, file }, isSelected, onToggle }: AssetCellProps
       {file.width > 0 && (
         <img src={getFrameUri(file, file.durationSec / 2)} alt="" loading="lazy" />
       )}
-      <span>{format(new Date(2000, 0, 1, 0, 0, Math.round(file.durationSec)), 'm:ss')}</span>
+      <span>{formatDuration(file.durationSec)}</span>
     </button>
   );
 }

@@ -1,6 +1,7 @@
 import '@/dev/browser/preview.css';
 
-import { TextInput } from 'react-native';
+import { pull } from 'es-toolkit';
+import { BackHandler, TextInput } from 'react-native';
 
 /** BottomSheetTextInput calls this method on blur; react-native-web has only its former name. */
 function aliasFocusedInputGetter(): void {
@@ -22,7 +23,25 @@ function ignoreInterruptedPlayback(): void {
   };
 }
 
+/** react-native-web's BackHandler only logs an error. */
+function mapEscapeToBackButton(): void {
+  const handlers: Parameters<typeof BackHandler.addEventListener>[1][] = [];
+  BackHandler.addEventListener = (_eventName, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => void pull(handlers, [handler]) };
+  };
+  // The capture phase is needed, because text fields stop the propagation of key events.
+  window.addEventListener(
+    'keydown',
+    ({ key, timeStamp }) => {
+      if (key === 'Escape') handlers.some((handler) => handler({ type: 'hardwareBackPress', timeStamp }));
+    },
+    { capture: true },
+  );
+}
+
 export function installPreviewWorkarounds(): void {
   aliasFocusedInputGetter();
   ignoreInterruptedPlayback();
+  mapEscapeToBackButton();
 }
