@@ -376,6 +376,92 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /blocks:
+    get:
+      operationId: listBlocks
+      description: The users whom the caller blocked, newest first.
+      tags:
+      - blocks
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BlockList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /blocks/{userId}:
+    put:
+      operationId: blockUser
+      description: Blocks a user with whom the caller is or was paired, and ends their
+        friendship.
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - blocks
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /clips/{id}:
     get:
       operationId: getClip
@@ -551,6 +637,206 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /clips/{id}/play-url:
+    get:
+      operationId: getPlayUrl
+      description: The owner receives the whole clip; a friend, the trimmed range.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayUrl'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clips/{id}/reaction:
+    put:
+      operationId: setReaction
+      description: Sets or replaces the caller's reaction to a friend's clip.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetReactionRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: removeReaction
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clips/{id}/reactions:
+    get:
+      operationId: listReactions
+      description: Who reacted, newest first. Owner only.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReactionList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clips/{id}/share:
+    put:
+      operationId: shareClip
+      description: 'Friends see the clip once its video is processed. Error code:
+        `clip_removed`.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clip'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: unshareClip
+      description: Makes the clip private, also inside shared collections.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Clip'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /clips/{id}/upload-url:
     post:
       operationId: createUploadUrl
@@ -617,6 +903,36 @@ paths:
               schema:
                 $ref: '#/components/schemas/Clip'
           description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /clips/{id}/view:
+    put:
+      operationId: markClipViewed
+      description: Removes a friend's clip from the caller's stories.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - clips
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
         4XX:
           description: The request was rejected.
           content:
@@ -771,6 +1087,209 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /collections/{id}/share:
+    put:
+      operationId: shareCollection
+      description: Shares the collection and its clips. Repeat it to share clips that
+        were added later.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - collections
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShareCollectionRequest'
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Collection'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: unshareCollection
+      description: Also unshares the clips that were shared only through this collection.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - collections
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Collection'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /feed:
+    get:
+      operationId: getFeed
+      description: Friends' shared clips and collections, newest first, 20 to a page.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+      - in: query
+        name: ownerId
+        schema:
+          type: string
+          format: uuid
+        description: Restricts the feed to one friend.
+      tags:
+      - feed
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /friendships:
+    get:
+      operationId: listFriendships
+      description: Active friendships and the pending pairing, ordered by the peer's
+        name.
+      tags:
+      - friendships
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FriendshipList'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /friendships/{id}:
+    delete:
+      operationId: removeFriendship
+      description: Declines a pending pairing or ends an active friendship.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friendships
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /friendships/{id}/confirm:
+    post:
+      operationId: confirmFriendship
+      description: 'Error codes, with status 410: `pairing_expired`, `pairing_declined`.'
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - friendships
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Friendship'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /health:
     get:
       operationId: getHealth
@@ -848,6 +1367,67 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+  /pairing-codes:
+    post:
+      operationId: createPairingCode
+      description: Issues a single-use code, valid for 5 minutes, that replaces the
+        previous one.
+      tags:
+      - pairing-codes
+      security:
+      - bearerToken: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PairingCode'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /pairing-codes/redeem:
+    post:
+      operationId: redeemPairingCode
+      description: 'Error codes: `invalid_code`, `own_code`, `already_friends`, `pairing_in_progress`.'
+      tags:
+      - pairing-codes
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RedeemPairingCodeRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Pairing'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /poster-urls:
     post:
       operationId: getPosterUrls
@@ -868,6 +1448,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PosterUrls'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /reports:
+    post:
+      operationId: createReport
+      description: Reports a visible clip, or a user with whom the caller is or was
+        paired. Idempotent.
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateReportRequest'
+        required: true
+      security:
+      - bearerToken: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /shared-collections/{id}:
+    get:
+      operationId: getSharedCollection
+      description: A friend's shared collection, with the clips that the caller may
+        see.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - shared-collections
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SharedCollectionDetail'
+          description: ''
+        4XX:
+          description: The request was rejected.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        '503':
+          description: A dependency is unavailable. The request can be retried.
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /stories:
+    get:
+      operationId: listStories
+      description: Unseen clips that were shared in the last 24 hours, grouped by
+        friend.
+      tags:
+      - stories
+      security:
+      - bearerToken: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoryList'
           description: ''
         4XX:
           description: The request was rejected.
@@ -1073,6 +1746,24 @@ components:
           x-spec-enum-id: ed01a8d6efa6ebeb
       required:
       - type
+    AlreadyFriendsMessage:
+      type: object
+      description: A bump matched an existing friend.
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        type:
+          enum:
+          - alreadyFriends
+          type: string
+          x-spec-enum-id: 1b1cf9573a0097a9
+      required:
+      - peerId
+      - peerName
+      - type
     AuthMessage:
       type: object
       description: The first message of a connection. `token` is an access token.
@@ -1100,15 +1791,78 @@ components:
       - accessToken
       - refreshToken
       - user
+    Block:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - userId
+      - userName
+    BlockList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Block'
+      required:
+      - results
+    BumpMessage:
+      type: object
+      description: A detected tap. The answer is `match`, `alreadyFriends` or, after
+        5 s, `expired`.
+      properties:
+        type:
+          enum:
+          - bump
+          type: string
+          x-spec-enum-id: 0ae0d3e792f12672
+        tappedAt:
+          oneOf:
+          - type: number
+          - type: string
+            format: date-time
+          description: 'On the server''s clock: Unix milliseconds or ISO 8601.'
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lng:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracyM:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+      required:
+      - accuracyM
+      - lat
+      - lng
+      - tappedAt
+      - type
     ClientMessage:
       oneOf:
       - $ref: '#/components/schemas/AuthMessage'
       - $ref: '#/components/schemas/PingMessage'
+      - $ref: '#/components/schemas/BumpMessage'
       discriminator:
         propertyName: type
         mapping:
           auth: '#/components/schemas/AuthMessage'
           ping: '#/components/schemas/PingMessage'
+          bump: '#/components/schemas/BumpMessage'
     Clip:
       type: object
       properties:
@@ -1318,6 +2072,19 @@ components:
       - durationSec
       - recordedAt
       - sessionDate
+    ClipFeedItem:
+      type: object
+      properties:
+        type:
+          enum:
+          - clip
+          type: string
+          x-spec-enum-id: fe2f5af6cfbd660a
+        clip:
+          $ref: '#/components/schemas/SharedClip'
+      required:
+      - clip
+      - type
     Collection:
       type: object
       properties:
@@ -1374,6 +2141,78 @@ components:
       required:
       - kind
       - name
+    CollectionFeedItem:
+      type: object
+      properties:
+        type:
+          enum:
+          - collection
+          type: string
+          x-spec-enum-id: fcc460a84de2ff98
+        collection:
+          $ref: '#/components/schemas/SharedCollection'
+      required:
+      - collection
+      - type
+    CoverPoster:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        cacheKey:
+          type: string
+      required:
+      - cacheKey
+      - url
+    CreateReportRequest:
+      type: object
+      properties:
+        clipId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Omit to report the user.
+        targetUserId:
+          type: string
+          format: uuid
+        reason:
+          enum:
+          - spam
+          - nudity
+          - harassment
+          - other
+          type: string
+          x-spec-enum-id: 978f296758523ef8
+        text:
+          type: string
+          default: ''
+          maxLength: 500
+      required:
+      - reason
+      - targetUserId
+    DeclinedMessage:
+      type: object
+      description: Either user cancelled the pending pairing. Sent to both.
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        friendshipId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - declined
+          type: string
+          x-spec-enum-id: 5c1ce1f0398b9da8
+      required:
+      - friendshipId
+      - peerId
+      - peerName
+      - type
     EmailVerificationConfirmRequest:
       type: object
       properties:
@@ -1404,6 +2243,240 @@ components:
       required:
       - code
       - message
+      - type
+    ExpiredMessage:
+      type: object
+      description: A bump found no match (`friendshipId` is null), or a pairing was
+        not confirmed in time.
+      properties:
+        type:
+          enum:
+          - expired
+          type: string
+          x-spec-enum-id: 4753c04e87ce79ef
+        friendshipId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - friendshipId
+      - type
+    FeedChangedMessage:
+      type: object
+      description: A friend's shared content changed. Drop the removed ids from the
+        cache, then refetch.
+      properties:
+        type:
+          enum:
+          - feedChanged
+          type: string
+          x-spec-enum-id: 235484cdb7d9199f
+        ownerId:
+          type: string
+          format: uuid
+        removedClipIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        removedCollectionIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - ownerId
+      - removedClipIds
+      - removedCollectionIds
+      - type
+    FeedItem:
+      oneOf:
+      - $ref: '#/components/schemas/ClipFeedItem'
+      - $ref: '#/components/schemas/CollectionFeedItem'
+      discriminator:
+        propertyName: type
+        mapping:
+          clip: '#/components/schemas/ClipFeedItem'
+          collection: '#/components/schemas/CollectionFeedItem'
+    FeedPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedItem'
+          readOnly: true
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    Friendship:
+      type: object
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - active
+          - removed
+          type: string
+          x-spec-enum-id: 582f1896ae6da361
+        isConfirmed:
+          type: boolean
+          description: Whether the caller has confirmed.
+        isPeerConfirmed:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless pending.
+        createdAt:
+          type: string
+          format: date-time
+          description: When the two users paired.
+      required:
+      - createdAt
+      - expiresAt
+      - id
+      - isConfirmed
+      - isPeerConfirmed
+      - peerId
+      - peerName
+      - status
+    FriendshipEndedMessage:
+      type: object
+      description: A removal, block or account deletion ended the friendship. Drop
+        the peer's cached content.
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        friendshipId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - friendshipEnded
+          type: string
+          x-spec-enum-id: b91a4290291efced
+      required:
+      - friendshipId
+      - peerId
+      - peerName
+      - type
+    FriendshipList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FriendshipListItem'
+      required:
+      - results
+    FriendshipListItem:
+      type: object
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        id:
+          type: string
+          format: uuid
+        status:
+          enum:
+          - pending
+          - active
+          - removed
+          type: string
+          x-spec-enum-id: 582f1896ae6da361
+        isConfirmed:
+          type: boolean
+          description: Whether the caller has confirmed.
+        isPeerConfirmed:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null unless pending.
+        createdAt:
+          type: string
+          format: date-time
+          description: When the two users paired.
+        latestClip:
+          allOf:
+          - $ref: '#/components/schemas/LatestClip'
+          nullable: true
+      required:
+      - createdAt
+      - expiresAt
+      - id
+      - isConfirmed
+      - isPeerConfirmed
+      - latestClip
+      - peerId
+      - peerName
+      - status
+    LatestClip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        sharedAt:
+          type: string
+          format: date-time
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        isPR:
+          type: boolean
+      required:
+      - id
+      - isPR
+      - sharedAt
+      - tags
+    MatchMessage:
+      type: object
+      description: A bump or a redeemed code started a pairing. Sent to both users.
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        friendshipId:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+          description: Deadline for both confirmations.
+        type:
+          enum:
+          - match
+          type: string
+          x-spec-enum-id: 460c2ac594bbedcf
+      required:
+      - expiresAt
+      - friendshipId
+      - peerId
+      - peerName
       - type
     NoticeMessage:
       type: object
@@ -1500,6 +2573,59 @@ components:
       - fileName
       - sizeBytes
       - url
+    PairedMessage:
+      type: object
+      description: Both users confirmed, and the friendship is active.
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        friendshipId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - paired
+          type: string
+          x-spec-enum-id: 5e4b4ff56664aee3
+      required:
+      - friendshipId
+      - peerId
+      - peerName
+      - type
+    Pairing:
+      type: object
+      properties:
+        peerId:
+          type: string
+          format: uuid
+        peerName:
+          type: string
+        friendshipId:
+          type: string
+          format: uuid
+        expiresAt:
+          type: string
+          format: date-time
+          description: Deadline for both confirmations.
+      required:
+      - expiresAt
+      - friendshipId
+      - peerId
+      - peerName
+    PairingCode:
+      type: object
+      properties:
+        code:
+          type: string
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - code
+      - expiresAt
     PasswordResetConfirmRequest:
       type: object
       properties:
@@ -1681,6 +2807,21 @@ components:
           type: string
           minLength: 1
           maxLength: 30
+    PeerConfirmedMessage:
+      type: object
+      description: The other user confirmed first.
+      properties:
+        type:
+          enum:
+          - peerConfirmed
+          type: string
+          x-spec-enum-id: 370e536eda3b6c81
+        friendshipId:
+          type: string
+          format: uuid
+      required:
+      - friendshipId
+      - type
     PingMessage:
       type: object
       properties:
@@ -1691,6 +2832,18 @@ components:
           x-spec-enum-id: d564bd0b309a557a
       required:
       - type
+    PlayUrl:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - expiresAt
+      - url
     PongMessage:
       type: object
       properties:
@@ -1746,6 +2899,70 @@ components:
           maxItems: 200
       required:
       - clipIds
+    Reaction:
+      type: object
+      properties:
+        userId:
+          type: string
+          format: uuid
+        userName:
+          type: string
+        kind:
+          enum:
+          - like
+          - fire
+          - strong
+          - clap
+          type: string
+          x-spec-enum-id: 47e7512beb33f474
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - kind
+      - userId
+      - userName
+    ReactionCounts:
+      type: object
+      properties:
+        like:
+          type: integer
+        fire:
+          type: integer
+        strong:
+          type: integer
+        clap:
+          type: integer
+      required:
+      - clap
+      - fire
+      - like
+      - strong
+    ReactionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Reaction'
+      required:
+      - results
+    ReactionsChangedMessage:
+      type: object
+      description: A reaction on one of the recipient's own clips was set or removed.
+      properties:
+        type:
+          enum:
+          - reactionsChanged
+          type: string
+          x-spec-enum-id: 224b3ab257657939
+        clipId:
+          type: string
+          format: uuid
+      required:
+      - clipId
+      - type
     ReadNotificationsRequest:
       type: object
       properties:
@@ -1771,6 +2988,14 @@ components:
       required:
       - serverTime
       - type
+    RedeemPairingCodeRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+      required:
+      - code
     RefreshTokenRequest:
       type: object
       properties:
@@ -1789,6 +3014,15 @@ components:
       - $ref: '#/components/schemas/AccountChangedMessage'
       - $ref: '#/components/schemas/NotificationsChangedMessage'
       - $ref: '#/components/schemas/SyncMessage'
+      - $ref: '#/components/schemas/MatchMessage'
+      - $ref: '#/components/schemas/ExpiredMessage'
+      - $ref: '#/components/schemas/AlreadyFriendsMessage'
+      - $ref: '#/components/schemas/PeerConfirmedMessage'
+      - $ref: '#/components/schemas/PairedMessage'
+      - $ref: '#/components/schemas/DeclinedMessage'
+      - $ref: '#/components/schemas/FriendshipEndedMessage'
+      - $ref: '#/components/schemas/FeedChangedMessage'
+      - $ref: '#/components/schemas/ReactionsChangedMessage'
       discriminator:
         propertyName: type
         mapping:
@@ -1799,6 +3033,177 @@ components:
           accountChanged: '#/components/schemas/AccountChangedMessage'
           notificationsChanged: '#/components/schemas/NotificationsChangedMessage'
           sync: '#/components/schemas/SyncMessage'
+          match: '#/components/schemas/MatchMessage'
+          expired: '#/components/schemas/ExpiredMessage'
+          alreadyFriends: '#/components/schemas/AlreadyFriendsMessage'
+          peerConfirmed: '#/components/schemas/PeerConfirmedMessage'
+          paired: '#/components/schemas/PairedMessage'
+          declined: '#/components/schemas/DeclinedMessage'
+          friendshipEnded: '#/components/schemas/FriendshipEndedMessage'
+          feedChanged: '#/components/schemas/FeedChangedMessage'
+          reactionsChanged: '#/components/schemas/ReactionsChangedMessage'
+    SetReactionRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - like
+          - fire
+          - strong
+          - clap
+          type: string
+          x-spec-enum-id: 47e7512beb33f474
+      required:
+      - kind
+    ShareCollectionRequest:
+      type: object
+      description: '`clipIds` lists the members that the user agreed to share. The
+        default is all members.'
+      properties:
+        clipIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 20000
+    SharedClip:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        sharedAt:
+          type: string
+          format: date-time
+        sessionDate:
+          type: string
+          format: date
+        durationSec:
+          type: number
+          format: double
+          description: Of the trimmed range.
+        width:
+          type: integer
+        height:
+          type: integer
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        isPR:
+          type: boolean
+        weight:
+          type: number
+          format: double
+          nullable: true
+        weightUnit:
+          enum:
+          - kg
+          - lb
+          - null
+          type: string
+          x-spec-enum-id: d70e09bdb2435066
+          nullable: true
+        reps:
+          type: integer
+          nullable: true
+        posterUrl:
+          type: string
+          format: uri
+          description: Signed, and valid for up to one hour.
+        posterCacheKey:
+          type: string
+          description: Changes only when the image changes.
+        reactionCounts:
+          $ref: '#/components/schemas/ReactionCounts'
+        viewerReaction:
+          enum:
+          - like
+          - fire
+          - strong
+          - clap
+          - null
+          type: string
+          x-spec-enum-id: 47e7512beb33f474
+          nullable: true
+      required:
+      - durationSec
+      - height
+      - id
+      - isPR
+      - ownerId
+      - ownerName
+      - posterCacheKey
+      - posterUrl
+      - reactionCounts
+      - reps
+      - sessionDate
+      - sharedAt
+      - tags
+      - viewerReaction
+      - weight
+      - weightUnit
+      - width
+    SharedCollection:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        sharedAt:
+          type: string
+          format: date-time
+        name:
+          type: string
+        kind:
+          enum:
+          - highlight
+          - transformation
+          type: string
+          x-spec-enum-id: 17723c94d453b7d1
+        clipCount:
+          type: integer
+          description: Of the clips that the caller may see.
+        durationSec:
+          type: number
+          format: double
+        posters:
+          type: array
+          items:
+            $ref: '#/components/schemas/CoverPoster'
+          description: Of the first three clips and the last.
+      required:
+      - clipCount
+      - durationSec
+      - id
+      - kind
+      - name
+      - ownerId
+      - ownerName
+      - posters
+      - sharedAt
+    SharedCollectionDetail:
+      type: object
+      properties:
+        collection:
+          $ref: '#/components/schemas/SharedCollection'
+        clips:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedClip'
+      required:
+      - clips
+      - collection
     SignInRequest:
       type: object
       properties:
@@ -1851,6 +3256,32 @@ components:
       - quotaBytes
       - sharedClipCount
       - usedBytes
+    Story:
+      type: object
+      properties:
+        ownerId:
+          type: string
+          format: uuid
+        ownerName:
+          type: string
+        clips:
+          type: array
+          items:
+            $ref: '#/components/schemas/SharedClip'
+          description: Unseen, oldest first.
+      required:
+      - clips
+      - ownerId
+      - ownerName
+    StoryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Story'
+      required:
+      - results
     SyncMessage:
       type: object
       description: The library changed. A device whose cursor is below `revision`
