@@ -1,3 +1,51 @@
-export function ReauthenticationScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormHeading } from '@/components/auth/FormHeading';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
+import { Button } from '@/components/ui/Button';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
+import { useProfile } from '@/src/hooks/useProfile';
+import { useAppServices } from '@/src/hooks/useServices';
+import type { RootScreenProps } from '@/src/types/navigation';
+import { reauthenticationSchema } from '@/src/utils/accountSchemas';
+
+export function ReauthenticationScreen({
+  navigation,
+}: RootScreenProps<'Reauthentication'>): ReactElement {
+  const { t } = useTranslation('auth');
+  const { auth } = useAppServices();
+  const { email } = useProfile();
+  const { form, isSubmitting, requestError, submitForm } = useRequestForm({
+    schema: reauthenticationSchema,
+    defaultValues: { password: '' },
+    async sendRequest({ password }) {
+      await auth.signIn({ email, password });
+      if (navigation.isFocused()) navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen
+      header={<NavigationHeader onClose={navigation.goBack} />}
+      footer={<Button label={t('signIn.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <FormHeading
+        icon="lock-closed"
+        title={t('expired.action')}
+        message={t('expired.message', { email })}
+      />
+      <PasswordField
+        control={form.control}
+        name="password"
+        label={t('password')}
+        autoFocus
+        onForgotPassword={() => navigation.navigate('PasswordReset', { email })}
+        onSubmitEditing={submitForm}
+      />
+      <RequestErrorBanner error={requestError} onRetry={submitForm} />
+    </FormScreen>
+  );
 }

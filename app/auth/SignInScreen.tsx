@@ -1,3 +1,20 @@
-export function SignInScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { CredentialsForm } from '@/components/auth/CredentialsForm';
+import { FormScreen } from '@/components/ui/FormScreen';
+import type { RootScreenProps } from '@/src/types/navigation';
+
+export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
+  return (
+    <FormScreen contentStyle={styles.content}>
+      <CredentialsForm
+        onForgotPassword={(email) => navigation.navigate('PasswordReset', { email })}
+      />
+    </FormScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});
