@@ -2,7 +2,7 @@ import logging
 import math
 from typing import Any
 
-from django.core.exceptions import PermissionDenied
+from django.core.exceptions import PermissionDenied, RequestDataTooBig
 from django.db import OperationalError
 from django.http import Http404
 from django.template.defaultfilters import pluralize
@@ -36,12 +36,13 @@ def convert_exception(exception: Exception) -> ApiError | None:
         case exceptions.ValidationError():
             return convert_validation_error(exception)
         case exceptions.Throttled():
-            minutes = math.ceil(get_retry_seconds(exception) / 60)
-            message = f"Too many attempts. Try again in {minutes} minute{pluralize(minutes)}."
-            return ApiError(429, "rate_limited", message)
+            delay = format_delay(get_retry_seconds(exception))
+            return ApiError(429, "rate_limited", f"Too many attempts. Try again in {delay}.")
         case exceptions.APIException():
             code = getattr(exception.detail, "code", exception.default_code)
             return ApiError(exception.status_code, code, str(exception.detail))
+        case RequestDataTooBig():
+            return ApiError(413, "request_too_large", "That's too much to send at once.")
         case Http404():
             return ApiError(404, "not_found", "Not found.")
         case PermissionDenied():
@@ -54,6 +55,12 @@ def convert_exception(exception: Exception) -> ApiError | None:
 
 def get_retry_seconds(exception: exceptions.Throttled) -> int:
     return math.ceil(getattr(exception, "wait", None) or 1)
+
+
+def format_delay(seconds: int) -> str:
+    unit, unit_seconds = ("hour", 3600) if seconds > 3600 else ("minute", 60)
+    count = math.ceil(seconds / unit_seconds)
+    return f"{count} {unit}{pluralize(count)}"
 
 
 def convert_validation_error(exception: exceptions.ValidationError) -> ApiError:
