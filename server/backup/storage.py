@@ -61,7 +61,7 @@ def _translate_errors(key: str) -> Iterator[None]:
         raise ObjectStoreError(f"S3 request for key {key!r} failed") from error
 
 
-class S3ObjectStore(S3Storage, ObjectStore):
+class S3ObjectStore(S3Storage, ObjectStore):  # type: ignore[misc]
     def get_default_settings(self) -> dict[str, Any]:
         # SigV2, boto3's default for presigning, does not sign Content-Length. The timeouts keep
         # an API request within the app's 15 s limit when the store does not answer.

@@ -17,12 +17,13 @@ def get_available_tags(owner_id: UUID) -> QuerySet[ExerciseTag]:
 
 def get_clips_with_tag_ids() -> QuerySet[Clip]:
     tag_ids = ClipTag.objects.filter(clip_id=OuterRef("id")).order_by("id").values("tag_id")
-    return Clip.objects.annotate(tag_ids=ArraySubquery(tag_ids))
+    return Clip.objects.annotate(tag_ids=ArraySubquery(tag_ids))  # type: ignore[no-redef]
 
 
 def get_collections_with_clip_ids() -> QuerySet[Collection]:
     items = CollectionItem.objects.filter(collection_id=OuterRef("id")).order_by("position")
-    return Collection.objects.annotate(clip_ids=ArraySubquery(items.values("clip_id")))
+    clip_ids = ArraySubquery(items.values("clip_id"))
+    return Collection.objects.annotate(clip_ids=clip_ids)  # type: ignore[no-redef]
 
 
 def find_owned_row(rows: QuerySet[RowT], owner_id: UUID, row_id: UUID) -> RowT | None:

@@ -66,4 +66,4 @@ def _load_rows(
     page_rows = list(rows.filter(revision__range=revisions).order_by("revision"))
     missing_ids = referenced_ids - {row.id for row in page_rows}
     later_rows = rows.filter(id__in=missing_ids, revision__gt=revisions[1]).order_by("revision")
-    return [*page_rows, *later_rows]
+    return page_rows + list(later_rows)

@@ -23,7 +23,7 @@ def remove_cloud_copies(user: User) -> None:
         cloud_copies_removing.send(User, owner_id=user.id)
         discard_videos_of_owner(user.id)
         reset_library(user.id)
-        update_profile(user, {"backup_enabled": False})
+        update_profile(user, backup_enabled=False)
 
 
 def discard_videos_of_owner(owner_id: UUID) -> None:
