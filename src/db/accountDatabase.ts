@@ -1,20 +1,29 @@
-import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { defaultDatabaseDirectory, deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
-import { createDatabase, type Database } from '@/src/db/connection';
-import { initializeDatabase } from '@/src/db/initializeDatabase';
+import type { DatabaseFiles } from '@/src/db/databaseFiles';
+import { openRecoverableDatabase, type RecoverableDatabase } from '@/src/db/recovery';
+import { deleteSnapshots } from '@/src/db/snapshot';
+
+const files: DatabaseFiles = {
+  getPath: (fileName) => `${defaultDatabaseDirectory}/${fileName}`,
+  openFile: (fileName) => openDatabaseAsync(fileName, { useNewConnection: true }),
+  async deleteFile(fileName) {
+    // deleteDatabaseAsync rejects a missing file, and expo-sqlite has no existence check.
+    await (await files.openFile(fileName)).closeAsync();
+    await deleteDatabaseAsync(fileName);
+  },
+};
 
 // The background task can run in the app's own JavaScript runtime and must share its connection.
-const databasesByUserId = new Map<string, Promise<Database>>();
+const databasesByUserId = new Map<string, Promise<RecoverableDatabase>>();
 
 function getFileName(userId: string): string {
   return `${userId}.db`;
 }
 
-async function connect(userId: string): Promise<Database> {
+async function createConnection(userId: string): Promise<RecoverableDatabase> {
   try {
-    const driver = await openDatabaseAsync(getFileName(userId), { useNewConnection: true });
-    await initializeDatabase(driver);
-    const database = createDatabase(driver);
+    const database = await openRecoverableDatabase(files, getFileName(userId));
     return {
       ...database,
       close() {
@@ -29,15 +38,16 @@ async function connect(userId: string): Promise<Database> {
 }
 
 /** Returns the one connection to the user's library. It can stay open until the process ends. */
-export function openAccountDatabase(userId: string): Promise<Database> {
-  const database = databasesByUserId.get(userId) ?? connect(userId);
+export function openAccountDatabase(userId: string): Promise<RecoverableDatabase> {
+  const database = databasesByUserId.get(userId) ?? createConnection(userId);
   databasesByUserId.set(userId, database);
   return database;
 }
 
-/** Closes the connection and deletes the user's library from this device. */
+/** Closes the connection and deletes the user's library, with its snapshot, from this device. */
 export async function deleteAccountDatabase(userId: string): Promise<void> {
-  const database = await openAccountDatabase(userId);
-  await database.close();
-  await deleteDatabaseAsync(getFileName(userId));
+  const database = await databasesByUserId.get(userId);
+  await database?.close();
+  await deleteSnapshots(files, getFileName(userId));
+  await files.deleteFile(getFileName(userId));
 }

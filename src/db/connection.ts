@@ -68,16 +68,40 @@ function createQueryable(getAll: Queryable['getAll']): Queryable {
   };
 }
 
-/** Serializes all access to `driver`, because expo-sqlite lets any query join an open transaction. */
-export function createDatabase(driver: SqliteDriver): Database {
+/**
+ * Serializes all access to one driver, because expo-sqlite lets any query join an open transaction.
+ * A failed call always rejects; `replaceDriver` may then supply the driver for later calls.
+ */
+export function createDatabase(
+  initialDriver: SqliteDriver,
+  replaceDriver?: (driver: SqliteDriver, error: unknown) => Promise<SqliteDriver | null>,
+): Database {
+  let driver = initialDriver;
   const mutex = new Mutex();
   const listeners = new Set<() => void>();
   const unlocked = createQueryable((sql, parameters = []) => driver.getAllAsync(sql, parameters));
 
+  function notifyListeners(): void {
+    listeners.forEach((listener) => listener());
+  }
+
+  function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return mutex.runExclusive(async () => {
+      try {
+        return await operation();
+      } catch (error) {
+        const replacement = await replaceDriver?.(driver, error);
+        if (replacement) {
+          driver = replacement;
+          notifyListeners();
+        }
+        throw error;
+      }
+    });
+  }
+
   return {
-    ...createQueryable((sql, parameters) =>
-      mutex.runExclusive(() => unlocked.getAll(sql, parameters)),
-    ),
+    ...createQueryable((sql, parameters) => runExclusive(() => unlocked.getAll(sql, parameters))),
 
     async runTransaction(operation, { isSilent = false } = {}) {
       let changedRowCount = 0;
@@ -89,10 +113,8 @@ export function createDatabase(driver: SqliteDriver): Database {
           return changes;
         },
       };
-      const result = await mutex.runExclusive(() =>
-        runAtomically(driver, () => operation(transaction)),
-      );
-      if (changedRowCount > 0 && !isSilent) listeners.forEach((listener) => listener());
+      const result = await runExclusive(() => runAtomically(driver, () => operation(transaction)));
+      if (changedRowCount > 0 && !isSilent) notifyListeners();
       return result;
     },
 

@@ -25,6 +25,7 @@ CREATE TABLE clips (
   local_file_path TEXT,
   local_availability TEXT NOT NULL DEFAULT 'otherDevice',
   thumbnail_path TEXT,
+  is_thumbnail_stale INTEGER NOT NULL DEFAULT 0,
   backup_state TEXT NOT NULL DEFAULT 'local',
   backup_failure_code TEXT,
 
@@ -45,6 +46,14 @@ CREATE INDEX clips_by_fingerprint ON clips (fingerprint);
 CREATE INDEX clips_by_local_asset ON clips (local_asset_id);
 CREATE INDEX clips_by_backup_state ON clips (backup_state, session_date, recorded_at, id);
 CREATE INDEX local_only_clips ON clips (recorded_at) WHERE exists_on_server = 0;
+CREATE INDEX clips_by_availability ON clips (local_availability, is_thumbnail_stale);
+
+CREATE TRIGGER mark_thumbnail_stale AFTER UPDATE OF trim_start_sec, trim_end_sec, duration_sec ON clips
+WHEN (NEW.trim_start_sec, NEW.trim_end_sec, NEW.duration_sec)
+  IS NOT (OLD.trim_start_sec, OLD.trim_end_sec, OLD.duration_sec)
+BEGIN
+  UPDATE clips SET is_thumbnail_stale = 1 WHERE id = NEW.id;
+END;
 
 CREATE TABLE tags (
   id TEXT PRIMARY KEY,
@@ -130,4 +139,13 @@ CREATE TABLE sync_state (
 ) STRICT;
 
 INSERT INTO sync_state (id) VALUES (1);
+
+CREATE TABLE recovery_state (
+  id INTEGER PRIMARY KEY CHECK (id = 1),
+  -- Written just before each snapshot, so a restored database knows its own age.
+  snapshot_at TEXT,
+  has_pending_notice INTEGER NOT NULL DEFAULT 0
+) STRICT;
+
+INSERT INTO recovery_state (id) VALUES (1);
 `;

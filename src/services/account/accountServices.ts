@@ -2,10 +2,11 @@ import { createApiClient, type ApiClient, type TokenProvider } from '@/src/api/c
 import { createRealtimeClient, type RealtimeClient } from '@/src/api/realtimeClient';
 import type { Profile } from '@/src/api/types';
 import { deleteAccountDatabase, openAccountDatabase } from '@/src/db/accountDatabase';
-import type { Database } from '@/src/db/connection';
+import type { RecoverableDatabase } from '@/src/db/recovery';
 import { getAccountDirectory } from '@/src/device/storagePaths';
 import type { AppServices } from '@/src/services/appServices';
 import { createTokenProvider } from '@/src/services/auth/tokenProvider';
+import { createImportService, type ImportService } from '@/src/services/import/importService';
 import { createSyncService, type SyncService } from '@/src/services/sync/syncService';
 import { loadPreferencesStore, type PreferencesStore } from '@/src/store/preferencesStore';
 import { loadProfileStore, type ProfileStore } from '@/src/store/profileStore';
@@ -18,13 +19,14 @@ export interface AccountServices extends AppServices {
   userId: string;
   api: ApiClient;
   tokens: TokenProvider;
-  database: Database;
+  database: RecoverableDatabase;
   storage: AccountStorage;
   preferencesStore: PreferencesStore;
   profileStore: ProfileStore;
   profile: ProfileService;
   realtime: RealtimeClient;
   sync: SyncService;
+  videoImport: ImportService;
 }
 
 export async function createAccountServices(
@@ -45,7 +47,7 @@ export async function createAccountServices(
   const profile = createProfileService(core);
   const realtime = createRealtimeClient(core);
   const sync = createSyncService({ ...core, profile, realtime });
-  return { ...core, profile, realtime, sync };
+  return { ...core, profile, realtime, sync, videoImport: createImportService(core) };
 }
 
 /** Starts the services that talk to the server, and returns the function that stops them. */

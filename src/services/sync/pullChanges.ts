@@ -23,7 +23,16 @@ interface PageResult {
   orphanedFilePaths: string[];
 }
 
-async function applyPage(transaction: Transaction, page: Schemas['SyncPage']): Promise<PageResult> {
+async function applyPage(
+  transaction: Transaction,
+  page: Schemas['SyncPage'],
+  requestedCursor: number,
+): Promise<PageResult> {
+  const { cursor, hasCompletedPull } = await getSyncState(transaction);
+  // A snapshot that was restored during the request lacks the changes before this page.
+  if (cursor !== requestedCursor) {
+    throw new Error(`Sync cursor changed from ${requestedCursor} to ${cursor} during a pull`);
+  }
   await savePulledRows(transaction, page);
   const orphanedFilePaths = await applyTombstones(transaction, page.tombstones);
 
@@ -35,7 +44,6 @@ async function applyPage(transaction: Transaction, page: Schemas['SyncPage']): P
   const mergedClips = await findDuplicateClips(transaction, clipIds);
   for (const pair of mergedClips) orphanedFilePaths.push(...(await mergeClips(transaction, pair)));
 
-  const { hasCompletedPull } = await getSyncState(transaction);
   await saveSyncState(transaction, {
     cursor: page.cursor,
     epoch: page.syncEpoch,
@@ -63,7 +71,9 @@ async function pullPage(context: SyncContext): Promise<{ hasMore: boolean }> {
   }
   if (epoch !== null && cursor === page.cursor) return page;
 
-  const result = await database.runTransaction((transaction) => applyPage(transaction, page));
+  const result = await database.runTransaction((transaction) =>
+    applyPage(transaction, page, cursor),
+  );
   for (const pair of result.mergedClips)
     context.mergedClipIds.set(pair.duplicateId, pair.existingId);
   await deleteOrphanedFiles(device, result.orphanedFilePaths);

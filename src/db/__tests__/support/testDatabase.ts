@@ -12,10 +12,15 @@ import { initializeDatabase } from '@/src/db/initializeDatabase';
 const wasmFile = readFileSync(require.resolve('sql.js/dist/sql-wasm.wasm'));
 const sqlJsModule = initSqlJs({ wasmBinary: new Uint8Array(wasmFile).buffer });
 
-/** Opens an empty in-memory database on real SQLite, compiled to WebAssembly. */
-export async function createTestDriver(): Promise<SqliteDriver> {
-  const sqlite = new (await sqlJsModule).Database();
+export interface TestDriver extends SqliteDriver {
+  exportBytes(): Uint8Array;
+}
+
+/** Opens a copy of `bytes`, or an empty database, on real SQLite compiled to WebAssembly. */
+export async function createTestDriver(bytes?: Uint8Array): Promise<TestDriver> {
+  const sqlite = new (await sqlJsModule).Database(bytes?.slice());
   return {
+    exportBytes: () => sqlite.export(),
     async execAsync(sql) {
       sqlite.exec(sql);
     },
