@@ -1,0 +1,36 @@
+import { range } from 'es-toolkit';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { TileColumns } from '@/components/clips/TileColumns';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { radii, sizes, spacing } from '@/src/theme';
+
+const ROW_COUNT = 3;
+
+export function ClipGridSkeleton({ hasHeader = false }: { hasHeader?: boolean }): ReactElement {
+  const { t } = useTranslation('common');
+  return (
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
+      {hasHeader && (
+        <View style={styles.header}>
+          <Skeleton width={160} height={18} />
+          <Skeleton width={110} height={12} />
+        </View>
+      )}
+      {range(ROW_COUNT).map((rowIndex) => (
+        <TileColumns
+          key={rowIndex}
+          renderCell={() => <Skeleton radius={radii.md} style={styles.tile} />}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, overflow: 'hidden' },
+  header: { gap: spacing.sm, paddingHorizontal: sizes.screenPadding, paddingVertical: 11 },
+  tile: { flex: 1 },
+});

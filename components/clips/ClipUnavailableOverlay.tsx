@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { createStyles } from '@/components/ui/createStyles';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { spacing } from '@/src/theme';
+import type { UnavailableReason } from '@/src/utils/clipStatus';
+
+const REASON_ICONS: Record<UnavailableReason, IconName> = {
+  missing: 'videocam-off-outline',
+  accessRequired: 'lock-closed-outline',
+  otherDevice: 'phone-portrait-outline',
+};
+
+export function ClipUnavailableOverlay({ reason }: { reason: UnavailableReason }): ReactElement {
+  const { t } = useTranslation('clips');
+  const styles = useStyles();
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+      <Icon name={REASON_ICONS[reason]} color="onVideo" />
+      <Text
+        variant="micro"
+        color="onVideo"
+        align="center"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
+        {t(`availability.${reason}`)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    paddingBottom: spacing.md,
+    backgroundColor: colors.videoScrim,
+  },
+}));

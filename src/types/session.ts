@@ -1,0 +1,18 @@
+import type { Clip } from '@/src/types/library';
+
+export interface SessionSize {
+  sessionDate: string;
+  clipCount: number;
+}
+
+export interface SessionTagSummary {
+  /** In the order of their first clip. */
+  tags: { name: string }[];
+  /** In recording order. */
+  untaggedClipIds: string[];
+}
+
+export interface RecentSession extends SessionSize {
+  /** A PR clip if the session has one. */
+  coverClip: Clip;
+}

@@ -1,0 +1,25 @@
+import type { BackupState, Clip, LocalAvailability } from '@/src/types/library';
+
+export type UnavailableReason = Exclude<LocalAvailability, 'available'>;
+
+export type CloudStatus = Exclude<BackupState, 'local'> | 'shared' | 'underReview';
+
+/** Returns why the video cannot play, or null if this device or the cloud has it. */
+export function getUnavailableReason(
+  clip: Pick<Clip, 'localAvailability' | 'backupState' | 'cloudState'>,
+): UnavailableReason | null {
+  const canStream = clip.backupState === 'backedUp' || clip.cloudState === 'backedUp';
+  return clip.localAvailability === 'available' || canStream ? null : clip.localAvailability;
+}
+
+/** Returns the one state that a tile shows. An unfinished upload outranks sharing, which needs it. */
+export function getCloudStatus({
+  backupState,
+  moderationState,
+  shared,
+}: Pick<Clip, 'backupState' | 'moderationState' | 'shared'>): CloudStatus | null {
+  if (backupState !== 'local' && backupState !== 'backedUp') return backupState;
+  if (moderationState === 'underReview') return 'underReview';
+  if (shared) return 'shared';
+  return backupState === 'backedUp' ? backupState : null;
+}
