@@ -4,7 +4,6 @@ from typing import Any
 from rest_framework import serializers
 
 from accounts.models import WeightUnit
-from common.fields import FiniteFloatField
 from library.models import (
     MAX_COLLECTION_NAME_LENGTH,
     MAX_FINGERPRINT_LENGTH,
@@ -44,7 +43,7 @@ class ClipFieldsSerializer(serializers.Serializer[Any]):
     recordedAt = serializers.DateTimeField(source="recorded_at")
     isDateEstimated = serializers.BooleanField(source="is_date_estimated", required=False)
     sessionDate = serializers.DateField(source="session_date")
-    durationSec = FiniteFloatField(source="duration_sec", min_value=0)
+    durationSec = serializers.FloatField(source="duration_sec", min_value=0)
     width = serializers.IntegerField(min_value=0, max_value=MAX_DIMENSION, required=False)
     height = serializers.IntegerField(min_value=0, max_value=MAX_DIMENSION, required=False)
     isPR = serializers.BooleanField(source="is_pr", required=False)
@@ -65,10 +64,10 @@ class ClipFieldsSerializer(serializers.Serializer[Any]):
     note = serializers.CharField(
         max_length=MAX_NOTE_LENGTH, trim_whitespace=False, allow_blank=True, required=False
     )
-    trimStartSec = FiniteFloatField(
+    trimStartSec = serializers.FloatField(
         source="trim_start_sec", min_value=0, allow_null=True, required=False
     )
-    trimEndSec = FiniteFloatField(
+    trimEndSec = serializers.FloatField(
         source="trim_end_sec", min_value=0, allow_null=True, required=False
     )
 
