@@ -1,3 +1,58 @@
-export function ProfileScreen(): null {
-  return null;
+import { usePreventRemove } from '@react-navigation/native';
+import { pick, pickBy } from 'es-toolkit';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DisplayNameField } from '@/components/auth/DisplayNameField';
+import { TrainingFields } from '@/components/auth/TrainingFields';
+import { Button } from '@/components/ui/Button';
+import { confirmDiscard } from '@/components/ui/confirmDiscard';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { useProfileForm } from '@/src/hooks/auth/useProfileForm';
+import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountServices } from '@/src/hooks/useServices';
+import { showToast } from '@/src/store/toastStore';
+import type { RootScreenProps } from '@/src/types/navigation';
+import type { ProfileValues } from '@/src/utils/accountSchemas';
+
+export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { profile } = useAccountServices();
+  const { control, formState, handleSubmit } = useProfileForm(
+    pick(useProfile(), ['displayName', 'styles', 'goals', 'units']),
+  );
+  const { dirtyFields, isDirty, isSubmitSuccessful } = formState;
+
+  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+  // Leaving waits for the render that turns off the discard prompt.
+  useEffect(() => {
+    if (isSubmitSuccessful) navigation.goBack();
+  }, [isSubmitSuccessful, navigation]);
+
+  function saveProfile(values: ProfileValues): void {
+    // Unedited fields are omitted, so that another device's edits to them survive.
+    profile.updateProfile(pickBy(values, (_value, name) => Boolean(dirtyFields[name])));
+    showToast({ title: t('profile.saved'), tone: 'success' });
+  }
+
+  return (
+    <FormScreen
+      header={<NavigationHeader title={t('profile.title')} onBack={navigation.goBack} />}
+      footer={
+        <Button
+          label={t('common:save')}
+          isDisabled={!isDirty}
+          onPress={() => void handleSubmit(saveProfile)()}
+        />
+      }
+    >
+      <DisplayNameField control={control} />
+      <TrainingFields control={control} />
+    </FormScreen>
+  );
 }
