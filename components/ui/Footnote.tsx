@@ -3,18 +3,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { spacing } from '@/src/theme';
+import { spacing, type ColorName } from '@/src/theme';
 
 interface FootnoteProps {
   icon: IconName;
+  iconColor?: ColorName;
   text: string;
 }
 
 /** A centered line of small print, such as a privacy statement. */
-export function Footnote({ icon, text }: FootnoteProps): ReactElement {
+export function Footnote({ icon, iconColor = 'textMuted', text }: FootnoteProps): ReactElement {
   return (
     <View style={styles.footnote}>
-      <Icon name={icon} size={14} color="textMuted" />
+      <Icon name={icon} size={14} color={iconColor} />
       <Text variant="caption" color="textMuted" style={styles.text}>
         {text}
       </Text>

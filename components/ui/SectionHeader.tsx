@@ -6,6 +6,8 @@ import { sizes, spacing } from '@/src/theme';
 
 interface SectionHeaderProps {
   title: string;
+  /** Shrinks a long title instead of wrapping it, which keeps a list row's height constant. */
+  isSingleLine?: boolean;
   subtitle?: string;
   trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
@@ -13,6 +15,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({
   title,
+  isSingleLine = false,
   subtitle,
   trailing,
   style,
@@ -20,7 +23,12 @@ export function SectionHeader({
   return (
     <View style={[styles.header, style]}>
       <View style={styles.text}>
-        <Text role="heading" variant="section">
+        <Text
+          role="heading"
+          variant="section"
+          numberOfLines={isSingleLine ? 1 : undefined}
+          adjustsFontSizeToFit={isSingleLine}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -5,10 +5,11 @@ export interface SessionSize {
   clipCount: number;
 }
 
-export interface SessionTagSummary {
+export interface SessionSummary {
   /** In the order of their first clip. */
   tags: { name: string }[];
   /** In recording order. */
+  clipIds: string[];
   untaggedClipIds: string[];
 }
 

@@ -42,3 +42,11 @@ export function buildClipGridRows(sections: readonly ClipGridSection[]): ClipGri
     ];
   });
 }
+
+/** Returns the index of the header of `sessionDate`, else of the next older session or last row. */
+export function findSessionRowIndex(rows: readonly ClipGridRow[], sessionDate: string): number {
+  const index = rows.findIndex(
+    (row) => row.type === 'sessionHeader' && row.sessionDate <= sessionDate,
+  );
+  return index === -1 ? rows.length - 1 : index;
+}

@@ -13,7 +13,7 @@ import { computeSessionDate } from '@/src/utils/sessionDate';
 const DAYS_PER_WEEK = 7;
 
 const SESSION_DATE_PATTERNS = {
-  long: { currentYear: 'EEEE d MMMM', otherYear: 'EEEE d MMMM yyyy' },
+  long: { currentYear: 'EEEE d MMMM', otherYear: 'EEE d MMM yyyy' },
   medium: { currentYear: 'EEE d MMM', otherYear: 'd MMM yyyy' },
   short: { currentYear: 'd MMM', otherYear: 'd MMM yyyy' },
 };

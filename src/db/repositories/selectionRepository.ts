@@ -46,3 +46,11 @@ export function listCommonTagIds(
     [JSON.stringify(clipIds), clipIds.length],
   );
 }
+
+/** Counts, over the whole library, the clips whose video may exist only in the app or the cloud. */
+export async function countOnlyCopyClips(queryable: Queryable): Promise<number> {
+  const row = await queryable.getFirst<{ clipCount: number }>(
+    `SELECT count(*) AS clipCount FROM clips WHERE ${MAY_BE_ONLY_COPY}`,
+  );
+  return row?.clipCount ?? 0;
+}

@@ -2,7 +2,7 @@ import type { Queryable } from '@/src/db/connection';
 import { CLIP_COLUMNS, mapClipRow, type ClipRow } from '@/src/db/repositories/clipRows';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
 import type { DayMarks } from '@/src/types/calendar';
-import type { RecentSession, SessionSize, SessionTagSummary } from '@/src/types/session';
+import type { RecentSession, SessionSize, SessionSummary } from '@/src/types/session';
 
 const SELECT_SESSION_SIZES = 'SELECT session_date AS sessionDate, count(*) AS clipCount FROM clips';
 const GROUP_NEWEST_FIRST = 'GROUP BY session_date ORDER BY session_date DESC';
@@ -39,10 +39,10 @@ export function listSessionClipIds(
   );
 }
 
-export async function summarizeSessionTags(
+export async function summarizeSession(
   queryable: Queryable,
   sessionDate: string,
-): Promise<SessionTagSummary> {
+): Promise<SessionSummary> {
   const tags = await queryable.getAll<{ name: string }>(
     `SELECT tags.name FROM clips
      JOIN clip_tags ON clip_tags.clip_id = clips.id JOIN tags ON tags.id = clip_tags.tag_id
@@ -56,7 +56,7 @@ export async function summarizeSessionTags(
      ORDER BY recorded_at, id`,
     [sessionDate],
   );
-  return { tags, untaggedClipIds };
+  return { tags, untaggedClipIds, clipIds: await listSessionClipIds(queryable, sessionDate) };
 }
 
 export async function listRecentSessions(
