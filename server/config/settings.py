@@ -209,8 +209,6 @@ REST_FRAMEWORK: dict[str, Any] = {
         "password_reset": "120/hour",
         # Per user.
         "pairing_code_create": "10/minute",
-        "pairing_code_redeem": "5/minute",
-        "pairing_code_redeem_sustained": "20/hour",
         "report": "20/hour",
     },
     "EXCEPTION_HANDLER": "common.exception_handler.handle_exception",
