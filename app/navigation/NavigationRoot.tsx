@@ -3,6 +3,7 @@ import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/na
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactElement, ReactNode } from 'react';
 
+import { CelebrationHost } from '@/components/progress/CelebrationHost';
 import { DialogHost } from '@/components/ui/DialogHost';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { ToastHost } from '@/components/ui/ToastHost';
@@ -21,6 +22,7 @@ export function NavigationRoot({ children }: { children: ReactNode }): ReactElem
       onReady={SplashScreen.hide}
     >
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <CelebrationHost />
       <DialogHost />
       <ToastHost />
     </NavigationContainer>

@@ -112,3 +112,11 @@ export async function findPreviousBestClip(
   const [clip] = await findClipsByIds(queryable, clipIds);
   return clip ?? null;
 }
+
+/** Maps each tag id to its number of clips. A tag without clips has no entry. */
+export async function countClipsByTag(queryable: Queryable): Promise<Record<string, number>> {
+  const rows = await queryable.getAll<{ tagId: string; clipCount: number }>(
+    'SELECT tag_id AS tagId, count(*) AS clipCount FROM clip_tags GROUP BY tag_id',
+  );
+  return Object.fromEntries(rows.map((row) => [row.tagId, row.clipCount]));
+}

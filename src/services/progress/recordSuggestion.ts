@@ -12,7 +12,7 @@ export interface TaggedLift extends LiftCandidate {
 }
 
 export interface RecordSuggestion {
-  tagId: string;
+  lift: TaggedLift;
   previousBestClip: Clip;
   /** In the lift's `weightUnit`, or in reps for a lift without a weight. Always positive. */
   margin: number;
@@ -27,7 +27,7 @@ function computeMargin(lift: TaggedLift, { weight, weightUnit, reps }: Clip): nu
   return round(lift.weight - convertWeight(weight, weightUnit, lift.weightUnit), MAX_WEIGHT_DECIMALS);
 }
 
-/** Returns the first of the lift's exercises in which it beats a previous best, if any. */
+/** Returns a suggestion if the lift beats the previous best of any of its exercises. */
 export async function findRecordSuggestion(
   queryable: Queryable,
   lift: TaggedLift,
@@ -36,7 +36,7 @@ export async function findRecordSuggestion(
     const previousBestClip = await findPreviousBestClip(queryable, tagId, lift);
     if (!previousBestClip) continue;
     const margin = computeMargin(lift, previousBestClip);
-    if (margin > 0) return { tagId, previousBestClip, margin };
+    if (margin > 0) return { lift, previousBestClip, margin };
   }
   return null;
 }
