@@ -14,7 +14,10 @@ import { radii } from '@/src/theme';
 import type { RootScreenProps } from '@/src/types/navigation';
 import type { ClipFormInput } from '@/src/utils/clipForm';
 
-export function BatchTaggingScreen({ navigation, route }: RootScreenProps<'BatchTagging'>): ReactElement {
+export function BatchTaggingScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BatchTagging'>): ReactElement {
   const { t } = useTranslation('tags');
   const { clipIds } = route.params;
   const [clipIndex, setClipIndex] = useState(0);

@@ -25,7 +25,15 @@ export interface NameSheetProps {
 
 /** Asks for the name of a tag or a collection. The sheet is open while it is mounted. */
 export function NameSheet({
-  title, fieldLabel, placeholder, submitLabel, maxLength, initialName = '', onSubmit, onClose, children,
+  title,
+  fieldLabel,
+  placeholder,
+  submitLabel,
+  maxLength,
+  initialName = '',
+  onSubmit,
+  onClose,
+  children,
 }: NameSheetProps): ReactElement {
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(z.object({ name: createNameSchema(maxLength) })),
@@ -47,7 +55,13 @@ export function NameSheet({
       title={title}
       hasUnsavedChanges={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={submitLabel} isLoading={formState.isSubmitting} onPress={() => submitForm()} />}
+      footer={
+        <Button
+          label={submitLabel}
+          isLoading={formState.isSubmitting}
+          onPress={() => submitForm()}
+        />
+      }
     >
       <FormTextField
         control={control}

@@ -40,13 +40,26 @@ function Celebration(): ReactElement {
       {!isMotionReduced && <Confetti durationMs={DURATION_MS} />}
       <Card tone="gold" style={styles.card}>
         <IconTile icon="trophy" tone="gold" shape="circle" size={88} />
-        <Text variant="title" color="gold">{title}</Text>
+        <Text variant="title" color="gold">
+          {title}
+        </Text>
       </Card>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { alignItems: 'center', justifyContent: 'center', paddingBottom: '40%', pointerEvents: 'none' },
-  card: { alignItems: 'center', gap: spacing.md, padding: spacing.xl, borderRadius: radii.xl, boxShadow: shadows.floating },
+  overlay: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingBottom: '40%',
+    pointerEvents: 'none',
+  },
+  card: {
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.xl,
+    boxShadow: shadows.floating,
+  },
 });

@@ -25,7 +25,10 @@ function formatTitle(t: TFunction<'progress'>, { weight, reps }: TaggedLift): st
   return t(`suggestion.${SET_NAMES[reps - 1] ?? 'set'}`, { reps });
 }
 
-export function RecordSuggestionBanner({ clip, control }: RecordSuggestionBannerProps): ReactElement | null {
+export function RecordSuggestionBanner({
+  clip,
+  control,
+}: RecordSuggestionBannerProps): ReactElement | null {
   const { t } = useTranslation('progress');
   const suggestion = useRecordSuggestion(clip, control);
   const { value: isPR, onChange: setIsPR } = useController({ control, name: 'isPR' }).field;
@@ -43,12 +46,16 @@ export function RecordSuggestionBanner({ clip, control }: RecordSuggestionBanner
       tone="gold"
       title={isPR ? t('suggestion.marked') : formatTitle(t, lift)}
       message={t('suggestion.margin', {
-        margin: lift.weight === null
-          ? t('repCount', { ns: 'common', count: margin })
-          : formatWeight(margin, lift.weightUnit),
+        margin:
+          lift.weight === null
+            ? t('repCount', { ns: 'common', count: margin })
+            : formatWeight(margin, lift.weightUnit),
         date: formatSessionDate(previousBestClip.sessionDate, 'short'),
       })}
-      action={{ label: t(isPR ? 'suggestion.undo' : 'suggestion.mark'), onPress: togglePersonalRecord }}
+      action={{
+        label: t(isPR ? 'suggestion.undo' : 'suggestion.mark'),
+        onPress: togglePersonalRecord,
+      }}
     />
   );
 }

@@ -25,7 +25,13 @@ interface BatchTaggingFormProps extends ClipFormOptions {
   onClose: () => void;
 }
 
-export function BatchTaggingForm({ position, clipCount, onSkip, onClose, ...formOptions }: BatchTaggingFormProps): ReactElement {
+export function BatchTaggingForm({
+  position,
+  clipCount,
+  onSkip,
+  onClose,
+  ...formOptions
+}: BatchTaggingFormProps): ReactElement {
   const { t } = useTranslation('tags');
   const { clip } = formOptions;
   const { control, isDirty, saveClip } = useClipForm(formOptions);
@@ -47,7 +53,12 @@ export function BatchTaggingForm({ position, clipCount, onSkip, onClose, ...form
 
   return (
     <FormScreen
-      header={<NavigationHeader title={t('batch.position', { position, clipCount })} onClose={() => leaveClip(onClose)} />}
+      header={
+        <NavigationHeader
+          title={t('batch.position', { position, clipCount })}
+          onClose={() => leaveClip(onClose)}
+        />
+      }
       contentStyle={styles.content}
       footer={
         <View style={styles.buttons}>

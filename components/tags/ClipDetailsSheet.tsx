@@ -22,7 +22,11 @@ interface ClipDetailsSheetProps {
   onClose: () => void;
 }
 
-export function ClipDetailsSheet({ clip, isOpen, onClose }: ClipDetailsSheetProps): ReactElement | null {
+export function ClipDetailsSheet({
+  clip,
+  isOpen,
+  onClose,
+}: ClipDetailsSheetProps): ReactElement | null {
   return isOpen ? <ClipDetailsForm key={clip.id} clip={clip} onClose={onClose} /> : null;
 }
 
@@ -30,7 +34,10 @@ function ClipDetailsForm({ clip, onClose }: Omit<ClipDetailsSheetProps, 'isOpen'
   const { t } = useTranslation(['tags', 'common']);
   const { control, isDirty, saveClip } = useClipForm({ clip, onSaved: onClose });
   const { value: tagIds, onChange: setTagIds } = useController({ control, name: 'tagIds' }).field;
-  const { value: sessionDate, onChange: setSessionDate } = useController({ control, name: 'sessionDate' }).field;
+  const { value: sessionDate, onChange: setSessionDate } = useController({
+    control,
+    name: 'sessionDate',
+  }).field;
   const [isPickingDate, setIsPickingDate] = useState(false);
   const isDateEstimated = clip.isDateEstimated && sessionDate === clip.sessionDate;
 

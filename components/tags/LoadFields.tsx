@@ -23,10 +23,20 @@ function UnitToggle({ unit, onChange }: UnitToggleProps): ReactElement {
   const { t } = useTranslation('tags');
   const otherUnit = unit === 'kg' ? 'lb' : 'kg';
   return (
-    <Pressable aria-label={t(`switchUnit.${otherUnit}`)} style={styles.unitToggle} onPress={() => onChange(otherUnit)}>
-      <Text variant="label" color={unit === 'kg' ? 'accent' : 'textMuted'}>kg</Text>
-      <Text variant="label" color="textMuted">/</Text>
-      <Text variant="label" color={unit === 'lb' ? 'accent' : 'textMuted'}>lb</Text>
+    <Pressable
+      aria-label={t(`switchUnit.${otherUnit}`)}
+      style={styles.unitToggle}
+      onPress={() => onChange(otherUnit)}
+    >
+      <Text variant="label" color={unit === 'kg' ? 'accent' : 'textMuted'}>
+        kg
+      </Text>
+      <Text variant="label" color="textMuted">
+        /
+      </Text>
+      <Text variant="label" color={unit === 'lb' ? 'accent' : 'textMuted'}>
+        lb
+      </Text>
     </Pressable>
   );
 }

@@ -40,7 +40,13 @@ export function TagSelector({ selectedTagIds, onChange }: TagSelectorProps): Rea
       {visibleTags.map(({ id, name }) => {
         const isSelected = selectedTagIds.includes(id);
         return (
-          <Chip key={id} label={name} icon={isSelected ? 'checkmark' : undefined} isSelected={isSelected} onPress={() => toggleTag(id)} />
+          <Chip
+            key={id}
+            label={name}
+            icon={isSelected ? 'checkmark' : undefined}
+            isSelected={isSelected}
+            onPress={() => toggleTag(id)}
+          />
         );
       })}
       {visibleTags.length < tags.length && (

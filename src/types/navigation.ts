@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { CollectionKind } from '@/src/types/library';
+import type { Collection } from '@/src/types/library';
 import type { SearchFilters } from '@/src/types/search';
 
 /** Selects the user's own clips that the Player pages through. */
@@ -19,7 +19,7 @@ export type SharedPlayerSource =
   | { kind: 'collection'; collectionId: string };
 
 /** Receives the clips that the user picks: a collection yet to be created, or an existing one. */
-export type CollectionTarget = { name: string; kind: CollectionKind } | { collectionId: string };
+export type CollectionTarget = Pick<Collection, 'name' | 'kind'> | Collection;
 
 export type TabParamList = {
   Home: undefined;

@@ -1,8 +1,13 @@
-import type { Clip, ClipTag } from '@/src/types/library';
+import type { Clip } from '@/src/types/library';
 
-export interface ExerciseSummary {
-  tag: ClipTag;
+/** A tag that has clips. */
+export interface Exercise {
+  tagId: string;
+  name: string;
   clipCount: number;
+}
+
+export interface ExerciseSummary extends Exercise {
   latestSessionDate: string;
   /** The heaviest clip, else the one with the most reps, else the first. */
   bestClip: Clip;

@@ -56,7 +56,13 @@ export function createClipFormInput(clip: Clip, displayUnit: WeightUnit): ClipFo
 export function carryOverInput(input: ClipFormInput, previous: ClipFormInput): ClipFormInput {
   if (input.tagIds.length > 0) return input;
   const { weight, weightUnit } = input.weight === '' ? previous : input;
-  return { ...input, tagIds: previous.tagIds, weight, weightUnit, reps: input.reps || previous.reps };
+  return {
+    ...input,
+    tagIds: previous.tagIds,
+    weight,
+    weightUnit,
+    reps: input.reps || previous.reps,
+  };
 }
 
 /**

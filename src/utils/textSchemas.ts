@@ -8,7 +8,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
-    .refine((text) => countCodePoints(text) <= maxLength, i18n.t('errors:tooLong', { maxLength }));
+    .refine((text) => countCodePoints(text) <= maxLength, i18n.t('forms:tooLong', { maxLength }));
 }
 
 /** A required, single-line name of at most `maxLength` code points. */
@@ -16,6 +16,6 @@ export function createNameSchema(maxLength: number): z.ZodType<string, string> {
   return z
     .string()
     .overwrite(collapseWhitespace)
-    .min(1, i18n.t('errors:nameRequired'))
+    .min(1, i18n.t('forms:nameRequired'))
     .pipe(createTextSchema(maxLength));
 }

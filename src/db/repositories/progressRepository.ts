@@ -3,11 +3,15 @@ import { keyBy } from 'es-toolkit';
 import type { Queryable } from '@/src/db/connection';
 import { findClipsByIds } from '@/src/db/repositories/clipRepository';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
-import type { Clip, ClipTag } from '@/src/types/library';
-import type { ExerciseSummary, ProgressMetric, ProgressPoint } from '@/src/types/progress';
+import type { Clip } from '@/src/types/library';
+import type {
+  Exercise,
+  ExerciseSummary,
+  ProgressMetric,
+  ProgressPoint,
+} from '@/src/types/progress';
 
-interface ExerciseRow extends ClipTag {
-  clipCount: number;
+interface ExerciseRow extends Exercise {
   latestSessionDate: string;
   bestClipId: string;
 }
@@ -33,7 +37,7 @@ const METRIC_EXPRESSIONS: Record<ProgressMetric, string> = {
 /** Lists the tags that have clips, most recently trained first. */
 export async function listExerciseSummaries(queryable: Queryable): Promise<ExerciseSummary[]> {
   const rows = await queryable.getAll<ExerciseRow>(
-    `SELECT tags.id, tags.name, clipCount, latestSessionDate,
+    `SELECT tags.id AS tagId, tags.name, clipCount, latestSessionDate,
        (SELECT clips.id FROM ${TAGGED_CLIPS} WHERE tag_id = tags.id
         ORDER BY weight_kg DESC, reps DESC, ${EARLIEST_FIRST} LIMIT 1) AS bestClipId
      FROM (SELECT tag_id, count(*) AS clipCount, max(session_date) AS latestSessionDate
@@ -41,11 +45,14 @@ export async function listExerciseSummaries(queryable: Queryable): Promise<Exerc
      JOIN tags ON tags.id = totals.tag_id
      ORDER BY latestSessionDate DESC, clipCount DESC, tags.search_key`,
   );
-  const bestClips = await findClipsByIds(queryable, rows.map((row) => row.bestClipId));
+  const bestClips = await findClipsByIds(
+    queryable,
+    rows.map((row) => row.bestClipId),
+  );
   const clipsById = keyBy(bestClips, (clip) => clip.id);
-  return rows.flatMap(({ id, name, bestClipId, ...totals }) => {
+  return rows.flatMap(({ bestClipId, ...exercise }) => {
     const bestClip = clipsById[bestClipId];
-    return bestClip ? [{ ...totals, tag: { id, name }, bestClip }] : [];
+    return bestClip ? [{ ...exercise, bestClip }] : [];
   });
 }
 
@@ -119,4 +126,26 @@ export async function countClipsByTag(queryable: Queryable): Promise<Record<stri
     'SELECT tag_id AS tagId, count(*) AS clipCount FROM clip_tags GROUP BY tag_id',
   );
   return Object.fromEntries(rows.map((row) => [row.tagId, row.clipCount]));
+}
+
+export function findExercise(queryable: Queryable, tagId: string): Promise<Exercise | null> {
+  return queryable.getFirst<Exercise>(
+    `SELECT tags.id AS tagId, name, count(*) AS clipCount
+     FROM tags JOIN clip_tags ON tag_id = tags.id WHERE tags.id = ? GROUP BY tags.id`,
+    [tagId],
+  );
+}
+
+export async function listRecentClips(
+  queryable: Queryable,
+  tagId: string,
+  limit: number,
+): Promise<Clip[]> {
+  const clipIds = await selectIds(
+    queryable,
+    `SELECT clips.id FROM ${TAGGED_CLIPS} WHERE tag_id = ?
+     ORDER BY session_date DESC, recorded_at DESC, clips.id DESC LIMIT ?`,
+    [tagId, limit],
+  );
+  return findClipsByIds(queryable, clipIds);
 }

@@ -3,7 +3,10 @@ import { useWatch } from 'react-hook-form';
 
 import type { ClipFormControl } from '@/src/hooks/tags/useClipForm';
 import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
-import { findRecordSuggestion, type RecordSuggestion } from '@/src/services/progress/recordSuggestion';
+import {
+  findRecordSuggestion,
+  type RecordSuggestion,
+} from '@/src/services/progress/recordSuggestion';
 import type { Clip } from '@/src/types/library';
 import { clipFormSchema } from '@/src/utils/clipForm';
 

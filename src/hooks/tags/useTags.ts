@@ -1,8 +1,8 @@
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { createTag, deleteTag, listTags, renameTag } from '@/src/db/repositories/tagRepository';
 import { countClipsByTag } from '@/src/db/repositories/progressRepository';
+import { createTag, deleteTag, listTags, renameTag } from '@/src/db/repositories/tagRepository';
 import { useLibraryMutation } from '@/src/hooks/useLibraryMutation';
 import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import { useProfile } from '@/src/hooks/useProfile';

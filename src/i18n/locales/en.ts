@@ -5,6 +5,7 @@ import collections from './en/collections.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
+import forms from './en/forms.json';
 import friends from './en/friends.json';
 import videoImport from './en/import.json';
 import library from './en/library.json';
@@ -25,6 +26,7 @@ export const en = {
   common,
   errors,
   feed,
+  forms,
   friends,
   import: videoImport,
   library,

@@ -19,12 +19,16 @@ export interface RecordSuggestion {
 }
 
 function computeMargin(lift: TaggedLift, { weight, weightUnit, reps }: Clip): number {
-  if (lift.weight === null || weight === null || weightUnit === null) return lift.reps - (reps ?? 0);
+  if (lift.weight === null || weight === null || weightUnit === null)
+    return lift.reps - (reps ?? 0);
   // The displayed conversion is rounded, and must not turn a lighter lift into a record.
   if (convertToKilograms(lift.weight, lift.weightUnit) <= convertToKilograms(weight, weightUnit)) {
     return 0;
   }
-  return round(lift.weight - convertWeight(weight, weightUnit, lift.weightUnit), MAX_WEIGHT_DECIMALS);
+  return round(
+    lift.weight - convertWeight(weight, weightUnit, lift.weightUnit),
+    MAX_WEIGHT_DECIMALS,
+  );
 }
 
 /** Returns a suggestion if the lift beats the previous best of any of its exercises. */
