@@ -12,6 +12,7 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { createQueryClient, refetchLibraryOnWrite } from '@/src/hooks/queryClient';
 import { ServicesContext } from '@/src/hooks/useServices';
 import { startNetworkServices, type AccountServices } from '@/src/services/account/accountServices';
+import { startReminderService } from '@/src/services/reminderService';
 import type { KeyValueStorage } from '@/src/store/persistedStore';
 
 interface AccountProviderProps {
@@ -44,6 +45,7 @@ export function AccountProvider({ services, children }: AccountProviderProps): R
   const hasValidTokens = useStore(services.authStore, ({ status }) => status === 'signedIn');
 
   useEffect(() => refetchLibraryOnWrite(queryClient, database), [queryClient, database]);
+  useEffect(() => startReminderService(services), [services]);
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
   useEffect(

@@ -28,15 +28,18 @@ export interface AppServices extends AppEnvironment {
 }
 
 export async function createAppServices(environment: AppEnvironment): Promise<AppServices> {
-  const { crashReporter, network, secureStorage } = environment.device;
+  const { crashReporter, network, notifications, secureStorage } = environment.device;
   const publicApi = createPublicApiClient(environment.serverUrl);
   const tokenStorage = createTokenStorage(secureStorage);
   const [authStore, connectivityStore] = await Promise.all([
     loadAuthStore(AsyncStorage),
     createConnectivityStore(network),
   ]);
-  // The iOS keychain survives a reinstallation, and the auth store does not.
-  if (!authStore.getState().user) await tokenStorage.updateTokens(() => null);
+  // iOS keeps the tokens through a reinstallation, and a kill during sign-out keeps the reminder.
+  if (!authStore.getState().user) {
+    await tokenStorage.updateTokens(() => null);
+    await notifications.cancelWeeklyReminder();
+  }
 
   return {
     ...environment,
