@@ -1,4 +1,5 @@
 import { App } from '@/app/App';
+import { createServiceContainer } from '@/src/services/serviceContainer';
 import type { ComponentType, ReactElement } from 'react';
 
 import { createBrowserPhone } from '@/dev/browser/createBrowserPhone';
@@ -7,7 +8,6 @@ import { createLibraryControls } from '@/dev/browser/libraryControls';
 import { SERVER_URL } from '@/dev/browser/previewSettings';
 import { installPreviewWorkarounds } from '@/dev/browser/previewWorkarounds';
 import { simulateSafeArea } from '@/dev/browser/safeArea';
-import { createServiceContainer } from '@/src/services/serviceContainer';
 
 /** Builds the app on a fake phone, and exposes that phone's controls as `window.devControls`. */
 export function createPreviewRoot(isFramed: boolean): ComponentType {

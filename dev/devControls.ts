@@ -4,7 +4,7 @@ import type { PhoneControls } from '@/dev/fakes/createFakePhone';
 export interface NewAsset {
   /** ISO 8601, read in the browser's time zone when it has no offset. Null for no recording time. */
   recordedAt: string | null;
-  /** The start of a file name in dev/samples. The default is `squat`. */
+  /** A file name in dev/samples, without its extension. The default is `squat`. */
   sampleName?: string;
   isInCloud?: boolean;
 }

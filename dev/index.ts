@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
+import { reserveSqliteFiles } from '@/dev/browser/reserveSqliteFiles';
 import { createPreviewRoot } from '@/dev/createPreviewRoot';
 import { PhoneFramePage } from '@/dev/frame/PhoneFramePage';
 
@@ -9,4 +10,10 @@ const FRAME_MIN_WINDOW_WIDTH = 720;
 const isFramed = window.parent !== window;
 const showsFramePage = !isFramed && window.innerWidth >= FRAME_MIN_WINDOW_WIDTH;
 
-registerRootComponent(showsFramePage ? PhoneFramePage : createPreviewRoot(isFramed));
+if (showsFramePage) {
+  registerRootComponent(PhoneFramePage);
+} else {
+  // Created before the first await, so that `window.devControls` exists when the page has loaded.
+  const PreviewRoot = createPreviewRoot(isFramed);
+  void reserveSqliteFiles().then(() => registerRootComponent(PreviewRoot));
+}

@@ -1,5 +1,6 @@
 import '@/dev/browser/fakeSystemPicker.css';
 
+import { formatDuration } from '@/src/utils/formatDuration';
 import { xor } from 'es-toolkit';
 import { type ReactElement, useState, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
@@ -10,7 +11,6 @@ import { getFrameUri, storeMediaFile } from '@/dev/browser/mediaClient';
 import { type PickerRequest, pickerStore } from '@/dev/browser/pickerStore';
 import type { PhoneControls } from '@/dev/fakes/createFakePhone';
 import { type FakeAsset, sortAssetsNewestFirst } from '@/dev/fakes/phoneState';
-import { formatDuration } from '@/src/utils/formatDuration';
 
 interface AssetCellProps {
   asset: FakeAsset;

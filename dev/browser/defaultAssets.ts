@@ -24,14 +24,14 @@ const SAMPLE_WORKOUTS: SampleWorkout[] = [
     startTime: '18:05',
     sets: [...repeatSet('squat', 4), ...repeatSet('bench-press', 4), ...repeatSet('deadlift', 4)],
   },
-  { daysAgo: 4, startTime: '17:40', sets: ['snatch', 'clean', 'overhead-press'] },
+  { daysAgo: 4, startTime: '17:40', sets: ['snatch', 'clean', 'clean-and-jerk'] },
   { daysAgo: 7, startTime: '18:20', sets: ['deadlift', 'row', 'pull-up'] },
-  { daysAgo: 9, startTime: '10:30', sets: ['squat', 'overhead-press', 'bench-press'] },
+  { daysAgo: 9, startTime: '10:30', sets: ['squat-2', 'overhead-press', 'bench-press'] },
 ];
 
 export function findSample({ samples }: MediaCatalog, sampleName: string): MediaFile {
-  const sample = samples.find(({ fileName }) => fileName.startsWith(sampleName));
-  if (!sample) throw new Error(`No file in dev/samples starts with sampleName=${sampleName}`);
+  const sample = samples.find(({ fileName }) => fileName === `${sampleName}.mp4`);
+  if (!sample) throw new Error(`dev/samples has no file for sampleName=${sampleName}`);
   return sample;
 }
 

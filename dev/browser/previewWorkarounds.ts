@@ -34,7 +34,8 @@ function mapEscapeToBackButton(): void {
   window.addEventListener(
     'keydown',
     ({ key, timeStamp }) => {
-      if (key === 'Escape') handlers.some((handler) => handler({ type: 'hardwareBackPress', timeStamp }));
+      if (key === 'Escape')
+        handlers.some((handler) => handler({ type: 'hardwareBackPress', timeStamp }));
     },
     { capture: true },
   );

@@ -83,7 +83,10 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
   }
 
   async function importFromPicker(): Promise<ImportResult | null> {
+    // With access, the picked videos resolve to assets and need no copies.
+    if ((await photoLibrary.getAccess()) === 'undetermined') await photoLibrary.requestAccess();
     if (store.getState().isPicking) return null;
+
     let videos: PickedVideo[];
     try {
       store.setState({ isPicking: true });

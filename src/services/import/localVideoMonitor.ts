@@ -1,35 +1,15 @@
-import { Mutex } from 'async-mutex';
+import type { Mutex } from 'async-mutex';
+import { debounce } from 'es-toolkit';
 
 import { findLatestUnlinkedClipId } from '@/src/db/repositories/localVideoRepository';
 import { checkAvailability } from '@/src/services/import/availabilityCheck';
 import { refreshStaleThumbnails } from '@/src/services/import/clipThumbnails';
 import type { ImportDependencies } from '@/src/services/import/importDependencies';
+import { coalesceCalls } from '@/src/utils/coalesceCalls';
 
 /** Lets the first screens load before the whole library is checked. */
 const LAUNCH_DELAY_MS = 3000;
-const COALESCING_DELAY_MS = 200;
-
-/** Returns a trigger for `run`. Runs never overlap, and triggers before a run starts share it. */
-function createCoalescedTrigger(
-  run: () => Promise<void>,
-  signal: AbortSignal,
-  onError: (error: unknown) => void,
-): () => void {
-  const mutex = new Mutex();
-  let pendingTimer: ReturnType<typeof setTimeout> | undefined;
-  signal.addEventListener('abort', () => clearTimeout(pendingTimer));
-
-  async function runPending(): Promise<void> {
-    pendingTimer = undefined;
-    if (!signal.aborted) await run();
-  }
-  return () => {
-    pendingTimer ??= setTimeout(
-      () => mutex.runExclusive(runPending).catch(onError),
-      COALESCING_DELAY_MS,
-    );
-  };
-}
+const DEBOUNCE_MS = 200;
 
 /** Watches the photo library and the database, and returns the function that stops watching. */
 export function startLocalVideoMonitor(
@@ -39,10 +19,19 @@ export function startLocalVideoMonitor(
   const { database, device } = dependencies;
   const abortController = new AbortController();
   const { signal } = abortController;
-  const reportError = (error: unknown): void => device.crashReporter.reportError(error);
   const failedThumbnailClipIds = new Set<string>();
   // Undefined until the launch check, which covers every clip that is unlinked by then.
   let checkedUnlinkedClipId: string | null | undefined;
+
+  function createTrigger(check: () => Promise<void>): () => void {
+    const runCheck = coalesceCalls(() =>
+      check().catch((error: unknown) => {
+        // A check that outlives sign-out can find the database closed.
+        if (!signal.aborted) device.crashReporter.reportError(error);
+      }),
+    );
+    return debounce(runCheck, DEBOUNCE_MS, { signal });
+  }
 
   async function checkLibrary(): Promise<void> {
     checkedUnlinkedClipId = await findLatestUnlinkedClipId(database);
@@ -58,8 +47,8 @@ export function startLocalVideoMonitor(
     await refreshStaleThumbnails(dependencies, failedThumbnailClipIds, signal);
   }
 
-  const triggerLibraryCheck = createCoalescedTrigger(checkLibrary, signal, reportError);
-  const triggerChangeCheck = createCoalescedTrigger(checkDatabaseChanges, signal, reportError);
+  const triggerLibraryCheck = createTrigger(checkLibrary);
+  const triggerChangeCheck = createTrigger(checkDatabaseChanges);
   const launchTimer = setTimeout(triggerLibraryCheck, LAUNCH_DELAY_MS);
   const unsubscribeFromPhotoLibrary = device.photoLibrary.subscribe(triggerLibraryCheck);
   const unsubscribeFromDatabase = database.subscribe(triggerChangeCheck);
