@@ -50,24 +50,29 @@ def create_rendition(original: Path, destination: Path) -> None:
 def cut_rendition(rendition: Path, destination: Path, trim: Trim) -> None:
     """Re-encodes the range, because a stream copy would keep frames from before its start."""
     info = probe_video(rendition)
-    # Phones measure duration differently from ffmpeg, so `trim` can lie beyond the last frame.
-    last_frame_sec = max((info.duration_sec or 0) - 1.5 * info.frame_duration_sec, 0)
     duration_sec = min(trim.end_sec - trim.start_sec, settings.BACKUP_MAX_CLIP_SECONDS)
     process = run_ffmpeg(
         rendition,
         destination,
         ["-t", f"{max(duration_sec, 2 * info.frame_duration_sec):.3f}", *ENCODER_OPTIONS],
-        start_sec=min(trim.start_sec, last_frame_sec),
+        # Phones measure duration differently from ffmpeg, so `trim` can lie beyond the last frame.
+        start_sec=min(trim.start_sec, _compute_last_seekable_sec(info)),
         timeout_sec=_compute_timeout_sec(duration_sec),
     )
     raise_for_exit_code(process)
 
 
 def create_poster(rendition: Path, destination: Path) -> None:
-    """Uses the first frame, so that playback continues from the poster without a jump."""
-    options = ["-vf", POSTER_FILTER, "-frames:v", "1", "-q:v", "5", "-update", "1"]
-    timeout_sec = _compute_timeout_sec(0)
-    raise_for_exit_code(run_ffmpeg(rendition, destination, options, timeout_sec=timeout_sec))
+    """Uses the middle frame, as the app's thumbnails do: the first shows the walk to the bar."""
+    info = probe_video(rendition)
+    process = run_ffmpeg(
+        rendition,
+        destination,
+        ["-vf", POSTER_FILTER, "-frames:v", "1", "-q:v", "5", "-update", "1"],
+        start_sec=_compute_last_seekable_sec(info) / 2,
+        timeout_sec=_compute_timeout_sec(0),
+    )
+    raise_for_exit_code(process)
 
 
 def _build_video_filter(info: VideoInfo) -> str:
@@ -86,6 +91,11 @@ def _build_video_filter(info: VideoInfo) -> str:
 def _reject_excessive_duration(info: VideoInfo) -> None:
     if (info.duration_sec or 0) > settings.BACKUP_MAX_CLIP_SECONDS + DURATION_TOLERANCE_SEC:
         raise InvalidVideoError(CloudFailureCode.CLIP_TOO_LONG)
+
+
+def _compute_last_seekable_sec(info: VideoInfo) -> float:
+    """Returns a position just before the last frame. Seeking past that frame yields no output."""
+    return max((info.duration_sec or 0) - 1.5 * info.frame_duration_sec, 0)
 
 
 def _compute_timeout_sec(duration_sec: float) -> float:

@@ -38,7 +38,8 @@ class PosterUrl:
     clip_id: UUID
     url: str
     expires_at: datetime
-    time_sec: float
+    trim_start_sec: float | None
+    trim_end_sec: float | None
 
 
 def get_storage_usage(owner_id: UUID) -> StorageUsage:
@@ -81,8 +82,8 @@ def get_original_download(owner_id: UUID, clip_id: UUID) -> OriginalDownload:
 def get_poster_urls(owner_id: UUID, clip_ids: list[UUID]) -> list[PosterUrl]:
     """Omits other users' clips, and clips that have no poster for their current trim."""
     clips = Clip.objects.filter(owner_id=owner_id, id__in=clip_ids, cloud_copy__matches_trim=True)
-    rows = clips.values_list("id", "trim_start_sec", "cloud_copy__poster_key")
+    rows = clips.values_list("id", "cloud_copy__poster_key", "trim_start_sec", "trim_end_sec")
     return [
-        PosterUrl(clip_id, *sign_download_url(poster_key), time_sec=trim_start_sec or 0)
-        for clip_id, trim_start_sec, poster_key in rows
+        PosterUrl(clip_id, *sign_download_url(poster_key), trim_start_sec, trim_end_sec)
+        for clip_id, poster_key, trim_start_sec, trim_end_sec in rows
     ]

@@ -35,7 +35,8 @@ class PosterUrlSerializer(serializers.Serializer[Any]):
     clipId = serializers.UUIDField(source="clip_id")
     url = serializers.URLField()
     expiresAt = serializers.DateTimeField(source="expires_at")
-    timeSec = serializers.FloatField(source="time_sec", help_text="The trim start, or 0.")
+    trimStartSec = serializers.FloatField(source="trim_start_sec", allow_null=True)
+    trimEndSec = serializers.FloatField(source="trim_end_sec", allow_null=True)
 
 
 class PosterUrlsSerializer(serializers.Serializer[Any]):

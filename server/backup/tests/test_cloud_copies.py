@@ -38,7 +38,7 @@ def test_poster_urls_cover_only_the_owners_current_posters(user, user_client, cl
 
     posters = user_client.post("/poster-urls", {"clipIds": clip_ids}).json()["results"]
 
-    assert [(poster["clipId"], poster["timeSec"]) for poster in posters] == [
+    assert [(poster["clipId"], poster["trimStartSec"]) for poster in posters] == [
         (str(trimmed_clip.id), 2.5)
     ]
 

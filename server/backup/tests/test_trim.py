@@ -14,6 +14,7 @@ from backup.tests.uploads import get_object_path, list_object_names, upload_vide
 from backup.tests.videos import probe_streams, read_pixel
 from library.models import Clip
 
+RED = pytest.approx((255, 0, 0), abs=8)
 BLUE = pytest.approx((0, 0, 255), abs=8)
 
 
@@ -47,11 +48,18 @@ def test_later_trim_is_cut_for_friends_only(user_client, backed_up_clip):
     assert (get_duration_sec("shared_rendition_key"), get_duration_sec("rendition_key")) == (1, 3)
 
 
-def test_cut_and_poster_begin_at_the_trim_start(user_client, backed_up_clip):
+def test_cut_begins_at_the_trim_start(user_client, backed_up_clip):
     set_trim(user_client, backed_up_clip, 1, 2)
 
     assert read_pixel(get_output_path("shared_rendition_key"), 80, 44) == BLUE
+
+
+def test_poster_shows_the_trimmed_range(user_client, backed_up_clip):
     assert read_pixel(get_output_path("poster_key"), 80, 44) == BLUE
+
+    set_trim(user_client, backed_up_clip, 0, 1)
+
+    assert read_pixel(get_output_path("poster_key"), 80, 44) == RED
 
 
 def test_clip_is_withheld_from_friends_until_the_cut_exists(
