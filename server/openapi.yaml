@@ -2870,14 +2870,19 @@ components:
         expiresAt:
           type: string
           format: date-time
-        timeSec:
+        trimStartSec:
           type: number
           format: double
-          description: The trim start, or 0.
+          nullable: true
+        trimEndSec:
+          type: number
+          format: double
+          nullable: true
       required:
       - clipId
       - expiresAt
-      - timeSec
+      - trimEndSec
+      - trimStartSec
       - url
     PosterUrls:
       type: object

@@ -1,0 +1,47 @@
+import type { Queryable } from '@/src/db/connection';
+import { JSON_LIST, selectIds } from '@/src/db/repositories/sqlHelpers';
+import type { BackupCounts } from '@/src/types/backup';
+
+export async function getBackupCounts(queryable: Queryable): Promise<BackupCounts> {
+  const counts = await queryable.getFirst<BackupCounts>(
+    `SELECT count(*) AS queuedCount, count(*) FILTER (WHERE attempt_count > 0) AS retryingCount,
+       (SELECT count(*) FROM clips WHERE backup_state = 'uploading' AND cloud_state = 'processing')
+         AS processingCount,
+       (SELECT count(*) FROM clips WHERE backup_state = 'failed') AS failedCount
+     FROM upload_jobs`,
+  );
+  if (!counts) throw new Error('The aggregate query returned no row');
+  return counts;
+}
+
+/** Newest first. */
+export function listFailedClipIds(queryable: Queryable): Promise<string[]> {
+  return selectIds(
+    queryable,
+    `SELECT id FROM clips WHERE backup_state = 'failed'
+     ORDER BY session_date DESC, recorded_at DESC, id DESC`,
+  );
+}
+
+/** Counts the clips whose video is in the cloud and not on this device. */
+export async function countCloudOnlyClips(queryable: Queryable): Promise<number> {
+  const row = await queryable.getFirst<{ clipCount: number }>(
+    `SELECT count(*) AS clipCount FROM clips
+     WHERE local_availability != 'available' AND cloud_state IN ('processing', 'backedUp')`,
+  );
+  return row?.clipCount ?? 0;
+}
+
+/** Returns those of `clipIds` that lack a current thumbnail and can get one only from the cloud. */
+export function filterClipIdsNeedingPoster(
+  queryable: Queryable,
+  clipIds: readonly string[],
+): Promise<string[]> {
+  return selectIds(
+    queryable,
+    `SELECT id FROM clips
+     WHERE id IN ${JSON_LIST} AND local_availability != 'available' AND cloud_state = 'backedUp'
+       AND (thumbnail_path IS NULL OR is_thumbnail_stale = 1)`,
+    [JSON.stringify(clipIds)],
+  );
+}

@@ -1,0 +1,60 @@
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { StorageFullError } from '@/src/device/errors';
+import { canReadAssets } from '@/src/device/photoLibrary';
+import { useAccountServices } from '@/src/hooks/useServices';
+import { saveToPhotos } from '@/src/services/backup/saveToPhotos';
+import { getErrorMessage } from '@/src/services/getErrorMessage';
+import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
+import { showToast } from '@/src/store/toastStore';
+import type { Clip } from '@/src/types/library';
+
+interface SaveToPhotos {
+  /** True if the cloud has the original and this device does not. */
+  canSave: boolean;
+  isSaving: boolean;
+  saveClip(): void;
+}
+
+/** Reports through toasts, and continues after the calling screen closes. */
+export function useSaveToPhotos(
+  clip: Pick<Clip, 'id' | 'cloudState' | 'localAvailability'>,
+): SaveToPhotos {
+  const { t } = useTranslation(['backup', 'common']);
+  const services = useAccountServices();
+  const { device } = services;
+  const mutationKey = ['saveToPhotos', clip.id];
+
+  async function requestAccessAndSave(): Promise<void> {
+    const hasAccess =
+      canReadAssets(await device.photoLibrary.getAccess()) ||
+      canReadAssets(await device.photoLibrary.requestAccess());
+    if (!hasAccess) {
+      const onPress = (): void => void device.openSystemSettings();
+      const action = { label: t('common:openSettings'), onPress };
+      return showToast({ title: t('save.accessRequired'), tone: 'error', action });
+    }
+    showToast({ title: t('save.started'), message: t('save.keepOpen') });
+    await saveToPhotos(services, clip.id);
+    showToast({ title: t('save.succeeded'), tone: 'success' });
+  }
+
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: requestAccessAndSave,
+    meta: { handlesError: true },
+    onError(error) {
+      const isStorageFull = error instanceof StorageFullError;
+      if (!isStorageFull) reportUnexpectedError(services.crashReporter, error);
+      const message = isStorageFull ? t('failure.device_storage_full') : getErrorMessage(error);
+      showToast({ title: t('save.failed'), message, tone: 'error' });
+    },
+  });
+
+  return {
+    canSave: clip.cloudState === 'backedUp' && clip.localAvailability !== 'available',
+    isSaving: useIsMutating({ mutationKey }) > 0,
+    saveClip: () => mutate(),
+  };
+}
