@@ -1,0 +1,165 @@
+import { clamp, throttle } from 'es-toolkit';
+import type { TimeUpdateEventPayload } from 'expo-video';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { PlaybackController } from '@/src/services/playback/playbackController';
+import type { PlaybackState, Timeline, TimelineState } from '@/src/services/playback/playbackState';
+import { computeAlignment } from '@/src/utils/alignment';
+import { clampToRange, getAdjacentFrameTime } from '@/src/utils/playback';
+
+/** Reading a player's position blocks on the main thread on Android, so it is done sparingly. */
+const DRIFT_CHECK_INTERVAL_MS = 150;
+const DRIFT_TOLERANCE_SEC = 0.02;
+/** Smaller drift is removed by a change of speed over `CATCH_UP_SEC`, because a seek stutters. */
+const DRIFT_SEEK_THRESHOLD_SEC = 0.5;
+const CATCH_UP_SEC = 0.3;
+
+interface ComparisonState extends TimelineState {
+  /** How much further into its clip the follower is than the leader. */
+  offsetSec: number;
+}
+
+export interface ComparisonController extends Timeline {
+  /** Positions are in the leader's time; `range` is the part that both clips cover. */
+  store: StoreApi<ComparisonState>;
+  start(): () => void;
+  setPlaying(isPlaying: boolean): void;
+  setRate(rate: number): void;
+  /** Makes the two clips' current frames simultaneous. */
+  alignCurrentFrames(): void;
+  resetAlignment(): void;
+}
+
+function isWaiting({ isLoaded, isBuffering }: PlaybackState): boolean {
+  return !isLoaded || isBuffering;
+}
+
+function getElapsedSec(controller: PlaybackController): number {
+  const { positionSec, range } = controller.store.getState();
+  return positionSec - range.startSec;
+}
+
+/** Plays two clips as one looping timeline, and keeps `follower` in time with `leader`. */
+export function createComparisonController(
+  leader: PlaybackController,
+  follower: PlaybackController,
+): ComparisonController {
+  const store = createStore<ComparisonState>(() => ({
+    range: { startSec: 0, endSec: 0 },
+    positionSec: 0,
+    offsetSec: 0,
+  }));
+  const settings = { isPlaying: false, rate: 1 };
+  const controllers = [leader, follower];
+  let followerShiftSec = 0;
+
+  function seekTo(timeSec: number): void {
+    const positionSec = clampToRange(timeSec, store.getState().range);
+    follower.seekTo(positionSec + followerShiftSec);
+    leader.seekTo(positionSec);
+    store.setState({ positionSec });
+  }
+
+  function restart(): void {
+    seekTo(store.getState().range.startSec);
+  }
+
+  function setOffset(requestedOffsetSec: number): void {
+    const { range, offsetSec, shiftSec } = computeAlignment(
+      leader.store.getState().range,
+      follower.store.getState().range,
+      requestedOffsetSec,
+    );
+    followerShiftSec = shiftSec;
+    store.setState({ range, offsetSec });
+  }
+
+  function resetAlignment(): void {
+    setOffset(0);
+    restart();
+  }
+
+  /** A clip that is ready waits for one that is not. The waiting one stays unpaused, to keep loading. */
+  function applyPlaying(): void {
+    const isLeaderWaiting = isWaiting(leader.store.getState());
+    const isFollowerWaiting = isWaiting(follower.store.getState());
+    follower.setPlaying(settings.isPlaying && (isFollowerWaiting || !isLeaderWaiting));
+    leader.setPlaying(settings.isPlaying && (isLeaderWaiting || !isFollowerWaiting));
+  }
+
+  function correctDrift(): void {
+    const leaderTimeSec = leader.player.currentTime;
+    const driftSec = follower.player.currentTime - followerShiftSec - leaderTimeSec;
+    if (Math.abs(driftSec) > DRIFT_SEEK_THRESHOLD_SEC) return seekTo(leaderTimeSec);
+    const correction = Math.abs(driftSec) > DRIFT_TOLERANCE_SEC ? driftSec / CATCH_UP_SEC : 0;
+    follower.setRate(clamp(settings.rate - correction, settings.rate * 0.5, settings.rate * 1.5));
+  }
+  const throttledCorrectDrift = throttle(correctDrift, DRIFT_CHECK_INTERVAL_MS, {
+    edges: ['leading'],
+  });
+
+  function handleTimeUpdate({ currentTime }: TimeUpdateEventPayload): void {
+    if (
+      !settings.isPlaying ||
+      controllers.some((controller) => isWaiting(controller.store.getState()))
+    )
+      return;
+    const { range } = store.getState();
+    if (currentTime >= range.endSec) return restart();
+    store.setState({ positionSec: clampToRange(currentTime, range) });
+    throttledCorrectDrift();
+  }
+
+  function handleStateChange(state: PlaybackState, previousState: PlaybackState): void {
+    if (state.range !== previousState.range) resetAlignment();
+    else if (state.hasEnded && !previousState.hasEnded) restart();
+    if (isWaiting(state) !== isWaiting(previousState)) applyPlaying();
+  }
+
+  function start(): () => void {
+    controllers.forEach((controller) => controller.setLooping(false));
+    // Two gyms' sound at once is noise, and drift correction would distort it.
+    controllers.forEach((controller) => controller.setMuted(true));
+    resetAlignment();
+    const timeSubscription = leader.player.addListener('timeUpdate', handleTimeUpdate);
+    const unsubscribers = controllers.map((controller) =>
+      controller.store.subscribe(handleStateChange),
+    );
+    return () => {
+      timeSubscription.remove();
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      throttledCorrectDrift.cancel();
+    };
+  }
+
+  return {
+    store,
+    start,
+    seekTo,
+    resetAlignment,
+    alignCurrentFrames() {
+      setOffset(getElapsedSec(follower) - getElapsedSec(leader));
+      seekTo(leader.store.getState().positionSec);
+    },
+    setPlaying(isPlaying) {
+      if (isPlaying === settings.isPlaying) return;
+      settings.isPlaying = isPlaying;
+      applyPlaying();
+      if (!isPlaying) seekTo(leader.store.getState().positionSec);
+    },
+    setRate(rate) {
+      settings.rate = rate;
+      controllers.forEach((controller) => controller.setRate(rate));
+    },
+    setScrubbing: (isScrubbing) =>
+      controllers.forEach((controller) => controller.setScrubbing(isScrubbing)),
+    stepFrame: (direction) =>
+      seekTo(
+        getAdjacentFrameTime(
+          store.getState().positionSec,
+          direction,
+          leader.player.videoTrack?.frameRate,
+        ),
+      ),
+  };
+}
