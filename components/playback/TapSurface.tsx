@@ -1,0 +1,81 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { LikeAnimation } from '@/components/playback/LikeAnimation';
+import { PauseIndicator } from '@/components/playback/PauseIndicator';
+import { playImpactHaptic } from '@/components/ui/haptics';
+import type { StepDirection } from '@/src/types/playback';
+
+const DOUBLE_TAP_DELAY_MS = 250;
+const MAX_TAP_DISTANCE = 24;
+
+interface TapSurfaceProps {
+  isPaused: boolean;
+  onTogglePause: () => void;
+  onLike?: () => void;
+  onTurnPage: (direction: StepDirection) => void;
+  children: ReactNode;
+}
+
+/** Tap to pause and double tap to like, with an accessibility action for each gesture of the pager. */
+export function TapSurface({
+  isPaused,
+  onTogglePause,
+  onLike,
+  onTurnPage,
+  children,
+}: TapSurfaceProps): ReactElement {
+  const { t } = useTranslation('player');
+  const window = useWindowDimensions();
+  const [lastLike, setLastLike] = useState({ count: 0, x: 0, y: 0 });
+
+  function likeAt(x: number, y: number): void {
+    if (!onLike) return;
+    setLastLike(({ count }) => ({ count: count + 1, x, y }));
+    playImpactHaptic();
+    onLike();
+  }
+
+  function handleAccessibilityAction({
+    nativeEvent: { actionName },
+  }: AccessibilityActionEvent): void {
+    if (actionName === 'activate') onTogglePause();
+    if (actionName === 'like') likeAt(window.width / 2, window.height / 2);
+    if (actionName === 'nextClip') onTurnPage(1);
+    if (actionName === 'previousClip') onTurnPage(-1);
+  }
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDelay(DOUBLE_TAP_DELAY_MS)
+    .onStart(({ x, y }) => likeAt(x, y));
+  const singleTap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(MAX_TAP_DISTANCE)
+    .onStart(onTogglePause);
+
+  return (
+    <GestureDetector gesture={Gesture.Exclusive(doubleTap, singleTap)}>
+      <View
+        accessible
+        role="button"
+        aria-label={t(isPaused ? 'video.paused' : 'video.playing')}
+        accessibilityActions={[
+          { name: 'activate', label: t(isPaused ? 'controls.play' : 'controls.pause') },
+          ...(onLike ? [{ name: 'like', label: t('video.like') }] : []),
+          { name: 'nextClip', label: t('video.nextClip') },
+          { name: 'previousClip', label: t('video.previousClip') },
+        ]}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+        {isPaused && <PauseIndicator />}
+        {lastLike.count > 0 && <LikeAnimation key={lastLike.count} x={lastLike.x} y={lastLike.y} />}
+      </View>
+    </GestureDetector>
+  );
+}
