@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ClipCaption } from '@/components/playback/ClipCaption';
+import { LoadChangeSummary } from '@/components/playback/LoadChangeSummary';
+import { OverlayText } from '@/components/playback/OverlayText';
+import { ClipSharingStatus } from '@/components/sharing/ClipSharingStatus';
+import { Icon } from '@/components/ui/Icon';
+import { useUnits } from '@/src/hooks/useProfile';
+import type { Clip } from '@/src/types/library';
+import { formatSessionDate } from '@/src/utils/formatDate';
+import { formatTagNames } from '@/src/utils/formatList';
+import { formatLoad } from '@/src/utils/formatLoad';
+
+interface PlayerCaptionProps {
+  clip: Clip;
+  /** Shows the date instead of the note, for when the header does not show it. */
+  hasDate: boolean;
+  /** The first clip of a transformation, from which the change is measured. */
+  baselineClip?: Clip;
+}
+
+export function PlayerCaption({ clip, hasDate, baselineClip }: PlayerCaptionProps): ReactElement {
+  const { t } = useTranslation('player');
+  const units = useUnits();
+  const likedIndicator = (
+    <View accessible role="img" aria-label={t('liked')}>
+      <Icon name="heart" size={18} color="danger" />
+    </View>
+  );
+
+  return (
+    <>
+      <ClipSharingStatus clip={clip} />
+      <ClipCaption
+        isPR={clip.isPR}
+        title={formatTagNames(clip.tags)}
+        load={formatLoad(clip, units)}
+        detail={hasDate ? formatSessionDate(clip.sessionDate) : clip.note}
+        accessory={clip.liked && likedIndicator}
+      />
+      {baselineClip?.id === clip.id && <OverlayText variant="row">{t('baseline')}</OverlayText>}
+      {baselineClip && <LoadChangeSummary from={baselineClip} to={clip} />}
+    </>
+  );
+}
