@@ -1,0 +1,65 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OverlayText } from '@/components/playback/OverlayText';
+import { UnavailableNotice } from '@/components/playback/UnavailableNotice';
+import { VideoSurface } from '@/components/playback/VideoSurface';
+import { IconButton } from '@/components/ui/IconButton';
+import { usePlayableClipMapper } from '@/src/hooks/playback/usePlayableClipMapper';
+import { useUnits } from '@/src/hooks/useProfile';
+import type { PlaybackController } from '@/src/services/playback/playbackController';
+import { gradients, spacing } from '@/src/theme';
+import type { Clip } from '@/src/types/library';
+import type { ContentFit } from '@/src/types/playback';
+import { formatSessionDate } from '@/src/utils/formatDate';
+import { joinDetails } from '@/src/utils/formatList';
+import { formatLoad } from '@/src/utils/formatLoad';
+
+export interface ComparisonSide {
+  clip: Clip;
+  controller: PlaybackController;
+}
+
+interface ComparisonPaneProps extends ComparisonSide {
+  contentFit: ContentFit;
+  onReplace: () => void;
+}
+
+export function ComparisonPane({
+  clip,
+  controller,
+  contentFit,
+  onReplace,
+}: ComparisonPaneProps): ReactElement {
+  const { t } = useTranslation('player');
+  const playableClip = usePlayableClipMapper()(clip);
+  const date = formatSessionDate(clip.sessionDate, 'short');
+  const load = formatLoad(clip, useUnits());
+
+  return (
+    <View style={styles.pane}>
+      <VideoSurface clip={playableClip} controller={controller} contentFit={contentFit} />
+      <LinearGradient colors={gradients.videoBottom} style={styles.caption}>
+        <OverlayText variant={load ? 'caption' : 'row'}>{date}</OverlayText>
+        {load ? <OverlayText variant="section">{load}</OverlayText> : null}
+      </LinearGradient>
+      <UnavailableNotice controller={controller} isCompact />
+      <IconButton
+        icon="images-outline"
+        size={34}
+        variant="overVideo"
+        label={t('comparison.replace', { clip: joinDetails([date, load]) })}
+        onPress={onReplace}
+        style={styles.replaceButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, justifyContent: 'flex-end' },
+  caption: { padding: spacing.md, paddingTop: spacing.xxl, pointerEvents: 'none' },
+  replaceButton: { position: 'absolute', top: spacing.xs, right: spacing.xs },
+});
