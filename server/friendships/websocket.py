@@ -5,7 +5,6 @@ from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
 from accounts.models import User
-from common.fields import FiniteFloatField
 from friendships.serializers import PairingSerializer, PeerSerializer
 from friendships.services.bumps import submit_bump
 from notifications.registry import (
@@ -33,9 +32,9 @@ class BumpMessageSerializer(serializers.Serializer[Any]):
 
     type = MessageTypeField("bump")
     tappedAt = TimestampField(help_text="On the server's clock: Unix milliseconds or ISO 8601.")
-    lat = FiniteFloatField(min_value=-90, max_value=90)
-    lng = FiniteFloatField(min_value=-180, max_value=180)
-    accuracyM = FiniteFloatField(min_value=0, allow_null=True)
+    lat = serializers.FloatField(min_value=-90, max_value=90)
+    lng = serializers.FloatField(min_value=-180, max_value=180)
+    accuracyM = serializers.FloatField(min_value=0, allow_null=True)
 
 
 @register_message_handler(BumpMessageSerializer)

@@ -1,10 +1,10 @@
 from uuid import UUID
 
-from django.db.models import QuerySet
+from django.db.models import Count, F, Q, QuerySet
 
 from common.errors import ApiError
 from friendships.selectors import get_friendships_between
-from moderation.models import Block, Report
+from moderation.models import Block, Report, ReportStatus
 
 
 def get_blocks(blocker_id: UUID) -> QuerySet[Block]:
@@ -25,4 +25,26 @@ def get_reports_with_same_subject(report: Report) -> QuerySet[Report]:
         return Report.objects.filter(clip_id=report.clip_id)
     return Report.objects.filter(
         target_user_id=report.target_user_id, clip=None, clip_fingerprint=report.clip_fingerprint
+    )
+
+
+def get_report_queue() -> QuerySet[Report]:
+    """Orders open reports oldest first, and closed ones by their latest review."""
+    same_user_reports = "target_user__received_reports"
+    return (
+        Report.objects.filter(target_user__is_active=True)
+        .select_related("reporter", "target_user", "reviewed_by", "clip__cloud_copy")
+        .annotate(
+            user_report_count=Count(same_user_reports),
+            clip_report_count=Count(
+                same_user_reports, filter=Q(target_user__received_reports__clip=F("clip"))
+            ),
+        )
+        .order_by("-reviewed_at", "created_at")
+    )
+
+
+def count_reports_by_status() -> dict[str, int]:
+    return Report.objects.filter(target_user__is_active=True).aggregate(
+        **{status: Count("id", filter=Q(status=status)) for status in ReportStatus.values}
     )
