@@ -1,3 +1,39 @@
-export function BackupScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BackupSettingsSection } from '@/components/backup/BackupSettingsSection';
+import { FailedUploadsSection } from '@/components/backup/FailedUploadsSection';
+import { RemoveCloudCopiesCard } from '@/components/backup/RemoveCloudCopiesCard';
+import { StorageCard } from '@/components/backup/StorageCard';
+import { UploadQueueSection } from '@/components/backup/UploadQueueSection';
+import { Banner } from '@/components/ui/Banner';
+import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { usePreference } from '@/src/hooks/usePreference';
+import { useProfile } from '@/src/hooks/useProfile';
+import type { RootScreenProps } from '@/src/types/navigation';
+
+export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactElement {
+  const { t } = useTranslation('backup');
+  const { backupEnabled } = useProfile();
+  const [uploadConsent, setUploadConsent] = usePreference('uploadConsent');
+
+  return (
+    <ScrollScreen header={<NavigationHeader title={t('title')} onBack={navigation.goBack} />}>
+      <StorageCard />
+      {backupEnabled && uploadConsent !== 'granted' && (
+        <Banner
+          icon="phone-portrait"
+          tone="gold"
+          title={t('consent.declinedTitle')}
+          message={t('consent.declinedMessage')}
+          action={{ label: t('consent.turnOn'), onPress: () => setUploadConsent('granted') }}
+        />
+      )}
+      <BackupSettingsSection footnote={t(backupEnabled ? 'footnote.on' : 'footnote.off')} />
+      <UploadQueueSection />
+      <FailedUploadsSection />
+      <RemoveCloudCopiesCard />
+    </ScrollScreen>
+  );
 }

@@ -1,3 +1,31 @@
+import { useEffect } from 'react';
+
+import { usePreference } from '@/src/hooks/usePreference';
+import { useProfile } from '@/src/hooks/useProfile';
+import { useHasLocalOnlyData } from '@/src/hooks/backup/useHasLocalOnlyData';
+import { useAccountServices } from '@/src/hooks/useServices';
+import { i18n } from '@/src/i18n';
+import { requestConfirmation } from '@/src/store/dialogStore';
+
+/** Asks once whether this device may upload, when backup is on and it first has data to send. */
 export function UploadConsentHost(): null {
+  const { preferencesStore } = useAccountServices();
+  const [uploadConsent] = usePreference('uploadConsent');
+  const isUndecided = useProfile().backupEnabled && uploadConsent === 'undecided';
+  const shouldAsk = useHasLocalOnlyData({ isEnabled: isUndecided });
+
+  useEffect(() => {
+    if (!shouldAsk) return;
+    void requestConfirmation({
+      title: i18n.t('backup:consent.title'),
+      message: i18n.t('backup:consent.message'),
+      icon: 'cloud-upload',
+      confirmLabel: i18n.t('backup:consent.confirm'),
+      cancelLabel: i18n.t('notNow'),
+    }).then((isConfirmed) =>
+      preferencesStore.setState({ uploadConsent: isConfirmed ? 'granted' : 'declined' }),
+    );
+  }, [shouldAsk, preferencesStore]);
+
   return null;
 }

@@ -23,13 +23,21 @@ export function listFailedClipIds(queryable: Queryable): Promise<string[]> {
   );
 }
 
+async function countClips(queryable: Queryable, condition: string): Promise<number> {
+  const sql = `SELECT count(*) AS clipCount FROM clips WHERE ${condition}`;
+  return (await queryable.getFirst<{ clipCount: number }>(sql))?.clipCount ?? 0;
+}
+
+export function countBackedUpClips(queryable: Queryable): Promise<number> {
+  return countClips(queryable, `backup_state = 'backedUp'`);
+}
+
 /** Counts the clips whose video is in the cloud and not on this device. */
-export async function countCloudOnlyClips(queryable: Queryable): Promise<number> {
-  const row = await queryable.getFirst<{ clipCount: number }>(
-    `SELECT count(*) AS clipCount FROM clips
-     WHERE local_availability != 'available' AND cloud_state IN ('processing', 'backedUp')`,
+export function countCloudOnlyClips(queryable: Queryable): Promise<number> {
+  return countClips(
+    queryable,
+    `local_availability != 'available' AND cloud_state IN ('processing', 'backedUp')`,
   );
-  return row?.clipCount ?? 0;
 }
 
 /** Returns those of `clipIds` that lack a current thumbnail and can get one only from the cloud. */
@@ -44,4 +52,15 @@ export function filterClipIdsNeedingPoster(
        AND (thumbnail_path IS NULL OR is_thumbnail_stale = 1)`,
     [JSON.stringify(clipIds)],
   );
+}
+
+/** Whether backup would send anything from this device. */
+export async function hasLocalOnlyData(queryable: Queryable): Promise<boolean> {
+  const row = await queryable.getFirst(
+    `SELECT 1 FROM clips WHERE backup_state = 'local' AND local_availability = 'available'
+     UNION ALL SELECT 1 FROM collections WHERE exists_on_server = 0
+     UNION ALL SELECT 1 FROM tags WHERE exists_on_server = 0
+     LIMIT 1`,
+  );
+  return row !== null;
 }

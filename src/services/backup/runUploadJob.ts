@@ -47,10 +47,11 @@ export async function runUploadJob(
   const { sessionType, signal } = monitor;
   try {
     const cloudState = await uploadClip(dependencies, job, { sessionType, signal, onProgress });
+    if (cloudState === null) return false;
     await database.runTransaction((transaction) =>
-      completeJob(transaction, job.clipId, cloudState ?? 'none'),
+      completeJob(transaction, job.clipId, cloudState),
     );
-    return cloudState !== null;
+    return true;
   } catch (error) {
     if (isApiUnreachable(error) || monitor.wasInterrupted()) {
       await database.runTransaction((transaction) => markJobQueued(transaction, job.clipId));
