@@ -9,5 +9,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
+jest.mock('expo-video', () => require('./src/services/playback/__tests__/support/fakeExpoVideo'));
 
 require('./src/i18n');

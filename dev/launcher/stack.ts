@@ -7,6 +7,7 @@ export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/li
 export const REDIS_URL = process.env.REDIS_URL ?? 'redis://localhost:6379/0';
 
 const UV_RUN = 'uv run --directory server';
+const WORKER = `${UV_RUN} celery --quiet -A config worker --concurrency 2 --without-mingle`;
 
 /** Everything that must differ between two stacks that run on one machine. */
 export interface StackConfig {
@@ -51,9 +52,8 @@ export async function runStack(config: StackConfig, extraProcesses: StackProcess
   const schedulePath = path.join(config.dataDirectory, 'celerybeat-schedule');
   const processes: StackProcess[] = [
     { name: 'api', command: `${UV_RUN} uvicorn config.asgi:application --port ${config.apiPort}` },
-    { name: 'worker', command: `${UV_RUN} celery -A config worker -Q default -c 1 -n default` },
-    { name: 'media', command: `${UV_RUN} celery -A config worker -Q media -c 2 -n media` },
-    { name: 'scheduler', command: `${UV_RUN} celery -A config beat -s "${schedulePath}"` },
+    { name: 'worker', command: `${WORKER} -Q default -n default --beat -s "${schedulePath}"` },
+    { name: 'media', command: `${WORKER} -Q media -n media` },
     { name: 'photos', command: 'tsx dev/photo-library-server/main.ts' },
     ...extraProcesses,
   ];

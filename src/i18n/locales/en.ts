@@ -3,6 +3,7 @@ import backup from './en/backup.json';
 import clips from './en/clips.json';
 import collections from './en/collections.json';
 import common from './en/common.json';
+import device from './en/device.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
 import forms from './en/forms.json';
@@ -24,6 +25,7 @@ export const en = {
   clips,
   collections,
   common,
+  device,
   errors,
   feed,
   forms,
