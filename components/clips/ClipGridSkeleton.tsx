@@ -9,7 +9,15 @@ import { radii, sizes, spacing } from '@/src/theme';
 
 const ROW_COUNT = 3;
 
-export function ClipGridSkeleton({ hasHeader = false }: { hasHeader?: boolean }): ReactElement {
+interface ClipGridSkeletonProps {
+  aspectRatio?: number;
+  hasHeader?: boolean;
+}
+
+export function ClipGridSkeleton({
+  aspectRatio,
+  hasHeader = false,
+}: ClipGridSkeletonProps): ReactElement {
   const { t } = useTranslation('common');
   return (
     <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
@@ -22,6 +30,7 @@ export function ClipGridSkeleton({ hasHeader = false }: { hasHeader?: boolean })
       {range(ROW_COUNT).map((rowIndex) => (
         <TileColumns
           key={rowIndex}
+          aspectRatio={aspectRatio}
           renderCell={() => <Skeleton radius={radii.md} style={styles.tile} />}
         />
       ))}

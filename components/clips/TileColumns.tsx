@@ -6,16 +6,20 @@ import { TILE_ASPECT_RATIO } from '@/components/clips/ClipTile';
 import { sizes } from '@/src/theme';
 import { GRID_COLUMN_COUNT } from '@/src/utils/clipGridRows';
 
+interface TileColumnsProps {
+  aspectRatio?: number;
+  renderCell: (columnIndex: number) => ReactNode;
+}
+
 /** One grid row of equal cells, which keep their size when `renderCell` returns nothing. */
 export function TileColumns({
+  aspectRatio = TILE_ASPECT_RATIO,
   renderCell,
-}: {
-  renderCell: (columnIndex: number) => ReactNode;
-}): ReactElement {
+}: TileColumnsProps): ReactElement {
   return (
     <View style={styles.row}>
       {range(GRID_COLUMN_COUNT).map((columnIndex) => (
-        <View key={columnIndex} style={styles.cell}>
+        <View key={columnIndex} style={[styles.cell, { aspectRatio }]}>
           {renderCell(columnIndex)}
         </View>
       ))}
@@ -30,5 +34,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenPadding,
     paddingBottom: sizes.gridGap,
   },
-  cell: { flex: 1, aspectRatio: TILE_ASPECT_RATIO },
+  cell: { flex: 1 },
 });

@@ -59,7 +59,7 @@ function parseDateName(word: string, now: Date): DatePattern | null {
 function selectPartOrder(numbers: string[], locale: string | undefined): DatePart[] {
   if (numbers[0]?.length === 4) return ISO_ORDER;
   const localeOrder = getDatePartOrder(locale);
-  if (numbers[2]?.length === 2) return localeOrder;
+  if (numbers[2] !== undefined && numbers[2].length <= 2) return localeOrder;
   return [...localeOrder.filter((part) => part !== 'year'), 'year'];
 }
 
