@@ -20,6 +20,8 @@ async function main(): Promise<void> {
   mkdirSync(config.dataDirectory, { recursive: true });
   runManagementCommand(config, 'create_database');
   runManagementCommand(config, 'migrate --verbosity 0');
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  runManagementCommand(config, `seed_demo --time-zone ${timeZone}`);
   await runStack(config, [{ name: 'preview', command: 'expo start dev --web --port 8081' }]);
 }
 

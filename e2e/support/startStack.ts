@@ -9,6 +9,7 @@ rmSync(stackConfig.dataDirectory, { recursive: true, force: true });
 mkdirSync(stackConfig.dataDirectory, { recursive: true });
 runManagementCommand(stackConfig, 'create_database --reset');
 runManagementCommand(stackConfig, 'migrate --verbosity 0');
+runManagementCommand(stackConfig, 'seed_demo');
 
 express().use(express.static(PREVIEW_DIRECTORY)).listen(PREVIEW_PORT, '127.0.0.1');
 
