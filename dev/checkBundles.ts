@@ -16,9 +16,13 @@ function listBundledSources(platform: string): string[] {
 }
 
 // The Hermes compiler has no build for Linux on Arm.
-const bytecodeFlag = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+const bytecodeFlag =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
 const platformFlags = PLATFORMS.map((platform) => `--platform ${platform}`).join(' ');
-execSync(`expo export ${platformFlags} ${bytecodeFlag} --source-maps --output-dir ${OUTPUT_DIRECTORY}`, { stdio: 'inherit' });
+execSync(
+  `expo export ${platformFlags} ${bytecodeFlag} --source-maps --output-dir ${OUTPUT_DIRECTORY}`,
+  { stdio: 'inherit' },
+);
 
 for (const platform of PLATFORMS) {
   const sources = listBundledSources(platform);

@@ -1,4 +1,6 @@
 import { App } from '@/app/App';
+import { TEMPORARY_DIRECTORY } from '@/src/device/storagePaths';
+import { runBackgroundTask } from '@/src/services/backgroundTask';
 import { createServiceContainer } from '@/src/services/serviceContainer';
 import type { ComponentType, ReactElement } from 'react';
 
@@ -13,13 +15,14 @@ import { simulateSafeArea } from '@/dev/browser/safeArea';
 export function createPreviewRoot(isFramed: boolean): ComponentType {
   installPreviewWorkarounds();
   const device = createBrowserPhone();
+  void device.fileStorage.deleteDirectory(TEMPORARY_DIRECTORY);
   const container = createServiceContainer({ device, serverUrl: SERVER_URL });
 
   window.devControls = {
     ...device.controls,
     ...createLibraryControls(device.controls),
     setSafeAreaInsets: simulateSafeArea(isFramed),
-    runBackgroundTask: () => Promise.resolve(),
+    runBackgroundTask: () => runBackgroundTask(container, new AbortController().signal),
   };
 
   return function PreviewRoot(): ReactElement {

@@ -9,6 +9,6 @@ export interface AccelerometerSample {
 
 export interface MotionSensor {
   isAvailable(): Promise<boolean>;
-  /** Delivers about 100 samples per second. */
+  /** Delivers 100 to 200 samples per second. */
   subscribe(listener: (sample: AccelerometerSample) => void): () => void;
 }

@@ -36,7 +36,7 @@ export interface AssetRange {
   limit: number;
 }
 
-/** Inclusive bounds. */
+/** Inclusive bounds, which the system may widen to the next whole unit. */
 export interface AssetFilter {
   field: 'recordedAtMs' | 'durationSec';
   minimum: number;
