@@ -45,6 +45,7 @@ CREATE INDEX clips_by_reps ON clips (reps, weight_kg);
 CREATE INDEX clips_by_fingerprint ON clips (fingerprint);
 CREATE INDEX clips_by_local_asset ON clips (local_asset_id);
 CREATE INDEX clips_by_backup_state ON clips (backup_state, session_date, recorded_at, id);
+CREATE INDEX shared_clips_by_backup_state ON clips (backup_state) WHERE shared = 1;
 CREATE INDEX local_only_clips ON clips (recorded_at) WHERE exists_on_server = 0;
 CREATE INDEX clips_by_availability ON clips (local_availability, is_thumbnail_stale);
 
@@ -119,7 +120,7 @@ CREATE TABLE upload_jobs (
   allows_mobile_data INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 
-CREATE INDEX upload_jobs_by_priority ON upload_jobs (priority DESC, next_attempt_at);
+CREATE INDEX upload_jobs_by_priority ON upload_jobs (priority, next_attempt_at);
 
 CREATE TABLE outbox (
   sequence INTEGER PRIMARY KEY AUTOINCREMENT,

@@ -6,6 +6,8 @@ import type { RecoverableDatabase } from '@/src/db/recovery';
 import { getAccountDirectory } from '@/src/device/storagePaths';
 import type { AppServices } from '@/src/services/appServices';
 import { createTokenProvider } from '@/src/services/auth/tokenProvider';
+import { PosterService } from '@/src/services/backup/posterService';
+import { UploadQueue } from '@/src/services/backup/uploadQueue';
 import { createImportService, type ImportService } from '@/src/services/import/importService';
 import { createSyncService, type SyncService } from '@/src/services/sync/syncService';
 import { loadPreferencesStore, type PreferencesStore } from '@/src/store/preferencesStore';
@@ -26,6 +28,8 @@ export interface AccountServices extends AppServices {
   profile: ProfileService;
   realtime: RealtimeClient;
   sync: SyncService;
+  uploadQueue: UploadQueue;
+  posters: PosterService;
   videoImport: ImportService;
 }
 
@@ -47,12 +51,21 @@ export async function createAccountServices(
   const profile = createProfileService(core);
   const realtime = createRealtimeClient(core);
   const sync = createSyncService({ ...core, profile, realtime });
-  return { ...core, profile, realtime, sync, videoImport: createImportService(core) };
+  return {
+    ...core,
+    profile,
+    realtime,
+    sync,
+    uploadQueue: new UploadQueue({ ...core, sync }),
+    posters: new PosterService(core),
+    videoImport: createImportService(core),
+  };
 }
 
 /** Starts the services that talk to the server, and returns the function that stops them. */
 export function startNetworkServices(services: AccountServices): () => void {
-  const stopFunctions = [services.sync.start(), services.realtime.start()];
+  const { sync, realtime, uploadQueue, posters } = services;
+  const stopFunctions = [sync, realtime, uploadQueue, posters].map((service) => service.start());
   return () => stopFunctions.forEach((stop) => stop());
 }
 
