@@ -18,6 +18,9 @@ import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import type { SyncContext, SyncEngineDependencies } from './syncContext';
 
+/** Splits a first backup into runs, so that changes from other devices keep arriving meanwhile. */
+const MAX_CREATIONS_PER_PUSH = 100;
+
 /**
  * Exchanges the library with the server. Pulls and pushes never overlap: a page that was read before
  * a push and applied after it would revert the pushed edit.
@@ -34,11 +37,12 @@ export class SyncEngine {
     return this.mutex.runExclusive(() => pullChanges(this.context));
   }
 
-  /** Sends the outbox and then, while backup is active, every row that the server lacks. */
+  /** Sends the outbox and then, while backup is active, a batch of the rows that the server lacks. */
   async pushChanges(): Promise<void> {
-    // One row for each lock: sharing does not wait for a first backup, and turning it off stops it.
-    let hasMore = true;
-    while (hasMore) hasMore = await this.mutex.runExclusive(() => this.pushNextRow());
+    // The lock is released after each row, so that sharing does not wait for the whole batch.
+    for (let rowCount = 0; rowCount < MAX_CREATIONS_PER_PUSH; rowCount += 1) {
+      if (!(await this.mutex.runExclusive(() => this.pushNextRow()))) return;
+    }
   }
 
   async hasUnsentChanges(): Promise<boolean> {

@@ -37,16 +37,20 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
   let completedRefreshCount = 0;
   let announcedRevision = 0;
 
+  async function hasUnpulledChanges(): Promise<boolean> {
+    return announcedRevision > (await getSyncState(database)).cursor;
+  }
+
   async function syncStaleData(): Promise<void> {
     if (!connectivityStore.getState().isOnline) return;
     const refreshCount = requestedRefreshCount;
     if (refreshCount > completedRefreshCount) {
       await actions.syncAccount();
       completedRefreshCount = refreshCount;
-      return;
+    } else if ((await hasUnpulledChanges()) || (await actions.hasUnsentChanges())) {
+      await actions.syncLibrary();
     }
-    const isBehind = announcedRevision > (await getSyncState(database)).cursor;
-    if (isBehind || (await actions.hasUnsentChanges())) await actions.syncLibrary();
+    if (await actions.hasUnsentChanges()) requestRun();
   }
 
   const { requestRun, stop } = createSyncScheduler(syncStaleData, (error) =>
