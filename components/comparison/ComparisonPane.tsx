@@ -7,6 +7,7 @@ import { OverlayText } from '@/components/playback/OverlayText';
 import { UnavailableNotice } from '@/components/playback/UnavailableNotice';
 import { VideoSurface } from '@/components/playback/VideoSurface';
 import { IconButton } from '@/components/ui/IconButton';
+import { useCloudThumbnail } from '@/src/hooks/backup/useCloudThumbnail';
 import { usePlayableClipMapper } from '@/src/hooks/playback/usePlayableClipMapper';
 import { useUnits } from '@/src/hooks/useProfile';
 import type { PlaybackController } from '@/src/services/playback/playbackController';
@@ -37,6 +38,7 @@ export function ComparisonPane({
   const playableClip = usePlayableClipMapper()(clip);
   const date = formatSessionDate(clip.sessionDate, 'short');
   const load = formatLoad(clip, useUnits());
+  useCloudThumbnail(clip);
 
   return (
     <View style={styles.pane}>

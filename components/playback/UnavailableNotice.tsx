@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { usePhotoAccessRequest } from '@/src/hooks/playback/usePhotoAccessRequest';
+import { usePhotoAccessRequest } from '@/src/hooks/import/usePhotoAccess';
 import type { PlaybackController } from '@/src/services/playback/playbackController';
 import { radii, spacing } from '@/src/theme';
 import type { UnavailableReason } from '@/src/types/playback';

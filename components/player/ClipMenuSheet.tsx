@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { useSaveToPhotos } from '@/src/hooks/backup/useSaveToPhotos';
 import { useRemoveClips } from '@/src/hooks/clips/useRemoveClips';
 import { useClipFlags } from '@/src/hooks/player/useClipFlags';
 import { useUnits } from '@/src/hooks/useProfile';
 import type { Clip } from '@/src/types/library';
+import { getUnavailableReason } from '@/src/utils/clipStatus';
 import { formatSessionDate } from '@/src/utils/formatDate';
 import { formatTagNames, joinDetails } from '@/src/utils/formatList';
 import { formatLoad } from '@/src/utils/formatLoad';
@@ -25,12 +27,13 @@ export function ClipMenuSheet({
   onClose,
   onClipRemoved,
 }: ClipMenuSheetProps): ReactElement {
-  const { t } = useTranslation('player');
+  const { t } = useTranslation(['player', 'backup']);
   const navigation = useNavigation();
   const units = useUnits();
   const { setLiked } = useClipFlags();
   const removeClips = useRemoveClips();
-  const hasVideo = clip.localAvailability === 'available' || clip.cloudState === 'backedUp';
+  const { canSave, isSaving, saveClip } = useSaveToPhotos(clip);
+  const hasVideo = getUnavailableReason(clip) === null;
 
   async function removeClip(): Promise<void> {
     if (await removeClips([clip.id])) onClipRemoved?.();
@@ -50,6 +53,13 @@ export function ClipMenuSheet({
       icon: 'git-compare',
       isDisabled: !hasVideo,
       onPress: () => navigation.navigate('Comparison', { clipId: clip.id }),
+    },
+    canSave && {
+      label: t('backup:save.action'),
+      description: t('menu.saveToPhotosDescription'),
+      icon: 'download',
+      isDisabled: isSaving,
+      onPress: saveClip,
     },
     clip.liked && {
       label: t('menu.removeLike'),

@@ -7,6 +7,7 @@ import { LoadChangeSummary } from '@/components/playback/LoadChangeSummary';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { ClipSharingStatus } from '@/components/sharing/ClipSharingStatus';
 import { Icon } from '@/components/ui/Icon';
+import { useCloudThumbnail } from '@/src/hooks/backup/useCloudThumbnail';
 import { useUnits } from '@/src/hooks/useProfile';
 import type { Clip } from '@/src/types/library';
 import { formatSessionDate } from '@/src/utils/formatDate';
@@ -24,6 +25,8 @@ interface PlayerCaptionProps {
 export function PlayerCaption({ clip, hasDate, baselineClip }: PlayerCaptionProps): ReactElement {
   const { t } = useTranslation('player');
   const units = useUnits();
+  // A caption is mounted for exactly the pages that show a poster.
+  useCloudThumbnail(clip);
   const likedIndicator = (
     <View accessible role="img" aria-label={t('liked')}>
       <Icon name="heart" size={18} color="danger" />

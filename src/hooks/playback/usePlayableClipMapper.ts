@@ -14,7 +14,7 @@ export function usePlayableClipMapper(): (clip: Clip) => PlayableClip {
       localAssetId: clip.localAssetId,
       localFilePath: clip.localFilePath,
       localAvailability: clip.localAvailability,
-      isBackedUp: clip.cloudState === 'backedUp',
+      isBackedUp: clip.cloudState === 'backedUp' || clip.backupState === 'backedUp',
     },
     durationSec: clip.durationSec,
     trim: getTrimRange(clip),
