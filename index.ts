@@ -5,6 +5,7 @@ import { App } from '@/app/App';
 import { createPhoneAdapters } from '@/src/device/phone/createPhoneAdapters';
 import { defineBackgroundTask } from '@/src/device/phone/phoneBackgroundTask';
 import { runBackgroundTask } from '@/src/services/backgroundTask';
+import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
 import { createServiceContainer } from '@/src/services/serviceContainer';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL?.trim().replace(/\/+$/, '');
@@ -18,5 +19,5 @@ const device = createPhoneAdapters({
 });
 const container = createServiceContainer({ device, serverUrl });
 
-defineBackgroundTask((signal) => runBackgroundTask(container, signal), device.crashReporter);
+defineBackgroundTask((signal) => runBackgroundTask(container, signal), (error) => reportUnexpectedError(device.crashReporter, error));
 registerRootComponent(() => createElement(App, { container }));

@@ -3,7 +3,6 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import type { BackgroundTask, BackgroundTaskHandler } from '@/src/device/backgroundTask';
-import type { CrashReporter } from '@/src/device/crashReporter';
 
 const TASK_NAME = 'liftreel-background-sync';
 const MINIMUM_INTERVAL_MINUTES = 15;
@@ -19,7 +18,7 @@ export const phoneBackgroundTask: BackgroundTask = {
 /** Call it at module scope in the entry point, because a background launch mounts no component. */
 export function defineBackgroundTask(
   handler: BackgroundTaskHandler,
-  crashReporter: CrashReporter,
+  onError: (error: unknown) => void,
 ): void {
   defineTask(TASK_NAME, async () => {
     const abortController = new AbortController();
@@ -31,7 +30,7 @@ export function defineBackgroundTask(
       await handler(abortController.signal);
       return ExpoBackgroundTask.BackgroundTaskResult.Success;
     } catch (error) {
-      crashReporter.reportError(error);
+      onError(error);
       return ExpoBackgroundTask.BackgroundTaskResult.Failed;
     } finally {
       clearTimeout(timer);
