@@ -19,5 +19,8 @@ const device = createPhoneAdapters({
 });
 const container = createServiceContainer({ device, serverUrl });
 
-defineBackgroundTask((signal) => runBackgroundTask(container, signal), (error) => reportUnexpectedError(device.crashReporter, error));
+defineBackgroundTask(
+  (signal) => runBackgroundTask(container, signal),
+  (error) => reportUnexpectedError(device.crashReporter, error),
+);
 registerRootComponent(() => createElement(App, { container }));

@@ -33,7 +33,11 @@ export function PhotoLibraryScreen({ navigation }: RootScreenProps<'PhotoLibrary
   if (access === undefined) {
     return (
       <Screen header={header}>
-        {isError ? <ErrorState onRetry={refetch} /> : <ClipGridSkeleton hasHeader />}
+        {isError ? (
+          <ErrorState onRetry={refetch} />
+        ) : (
+          <ClipGridSkeleton hasHeader aspectRatio={1} />
+        )}
       </Screen>
     );
   }

@@ -81,7 +81,7 @@ export function AssetBrowser({
           onEndReached={loadMore}
         />
       ) : (
-        <ClipGridSkeleton hasHeader />
+        <ClipGridSkeleton hasHeader aspectRatio={1} />
       )}
     </Screen>
   );

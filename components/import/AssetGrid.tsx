@@ -50,7 +50,7 @@ export function AssetGrid({
     return row.kind === 'header' ? (
       <AssetDayHeader day={row.day} selectedIds={selectedIds} onSelect={onSelect} />
     ) : (
-      <TileColumns renderCell={(index) => renderTile(row.assets[index])} />
+      <TileColumns aspectRatio={1} renderCell={(index) => renderTile(row.assets[index])} />
     );
   }
 

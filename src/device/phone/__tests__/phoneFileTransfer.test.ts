@@ -4,7 +4,13 @@ import { StorageFullError, VideoUnavailableError } from '@/src/device/errors';
 import { phoneFileTransfer } from '@/src/device/phone/phoneFileTransfer';
 
 import { File, runUpload } from './support/mockFileSystem';
-import { addNativeAsset, listFileUris, nativeState, PLATFORMS, resetNativeState } from './support/nativeState';
+import {
+  addNativeAsset,
+  listFileUris,
+  nativeState,
+  PLATFORMS,
+  resetNativeState,
+} from './support/nativeState';
 
 const uploadRequest = {
   url: 'https://store.example/object',
@@ -43,7 +49,10 @@ describe.each(PLATFORMS)('file transfer on %s', (platform) => {
   it('reports upload progress', async () => {
     await (await stageAsset()).upload(uploadRequest);
     runUpload.mock.calls[0][2].onProgress({ bytesSent: 1000, totalBytes: 5000 });
-    expect(uploadRequest.onProgress).toHaveBeenCalledWith({ transferredBytes: 1000, totalBytes: 5000 });
+    expect(uploadRequest.onProgress).toHaveBeenCalledWith({
+      transferredBytes: 1000,
+      totalBytes: 5000,
+    });
   });
 
   it('resolves with a non-2xx status', async () => {
@@ -82,7 +91,9 @@ describe.each(PLATFORMS)('file transfer on %s', (platform) => {
       file.create();
       throw new Error('Connection lost');
     });
-    await expect(phoneFileTransfer.downloadFile(downloadRequest)).rejects.toThrow('Connection lost');
+    await expect(phoneFileTransfer.downloadFile(downloadRequest)).rejects.toThrow(
+      'Connection lost',
+    );
     expect(listFileUris()).toEqual([]);
   });
 });

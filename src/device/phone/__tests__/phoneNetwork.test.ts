@@ -29,5 +29,8 @@ it.each([
   ['no connection', { type: 'none', isConnected: false, details: null }, false, false],
 ])('classifies %s', async (_name, state, isOnline, isUnmetered) => {
   jest.mocked(NetInfo.fetch).mockResolvedValue(state as NetInfoState);
-  expect(await createPhoneNetwork('https://api.example').getStatus()).toEqual({ isOnline, isUnmetered });
+  expect(await createPhoneNetwork('https://api.example').getStatus()).toEqual({
+    isOnline,
+    isUnmetered,
+  });
 });

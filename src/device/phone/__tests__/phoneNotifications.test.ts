@@ -26,7 +26,12 @@ describe.each(PLATFORMS)('notifications on %s', (platform) => {
   beforeEach(() => resetNativeState(platform));
 
   it('schedules Sunday as weekday 1, under a fixed identifier', async () => {
-    await createPhoneNotifications().scheduleWeeklyReminder({ ...text, weekday: 0, hour: 18, minute: 30 });
+    await createPhoneNotifications().scheduleWeeklyReminder({
+      ...text,
+      weekday: 0,
+      hour: 18,
+      minute: 30,
+    });
     expect(native.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: 'weekly-reminder',
       content: text,

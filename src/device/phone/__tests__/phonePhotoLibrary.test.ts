@@ -5,7 +5,13 @@ import { AppState } from 'react-native';
 import { createPhonePhotoLibrary } from '@/src/device/phone/phonePhotoLibrary';
 
 import { addListener } from './support/mockMediaLibrary';
-import { addNativeAsset, listFileUris, nativeState, PLATFORMS, resetNativeState } from './support/nativeState';
+import {
+  addNativeAsset,
+  listFileUris,
+  nativeState,
+  PLATFORMS,
+  resetNativeState,
+} from './support/nativeState';
 
 describe.each(PLATFORMS)('photo library on %s', (platform) => {
   beforeEach(() => resetNativeState(platform));

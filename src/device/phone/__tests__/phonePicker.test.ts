@@ -8,7 +8,13 @@ import { pickVideos, readPickedBytes } from '@/src/device/phone/phonePicker';
 import { createImportService } from '@/src/services/import/importService';
 
 import { imagePicker } from './support/mockMediaModules';
-import { addNativeAsset, listFileUris, nativeState, PLATFORMS, resetNativeState } from './support/nativeState';
+import {
+  addNativeAsset,
+  listFileUris,
+  nativeState,
+  PLATFORMS,
+  resetNativeState,
+} from './support/nativeState';
 
 async function createPhoneImportService() {
   const device = {
@@ -44,7 +50,10 @@ describe.each(PLATFORMS)('picker on %s', (platform) => {
 
   it("converts the picker's identifier into a photo-library id", async () => {
     nativeState.pickedAssets = [addNativeAsset()];
-    const expected = { ios: 'ph://ABC1/L0/001', android: 'content://media/external/video/media/1001' };
+    const expected = {
+      ios: 'ph://ABC1/L0/001',
+      android: 'content://media/external/video/media/1001',
+    };
     expect(await pickVideos()).toMatchObject([{ candidateAssetId: expected[platform] }]);
   });
 
@@ -93,6 +102,9 @@ describe.each(PLATFORMS)('picker on %s', (platform) => {
     nativeState.pickedAssets = [addNativeAsset()];
     const service = await createPhoneImportService();
     await service.importFromPicker();
-    expect(await service.importFromPicker()).toMatchObject({ importedClipIds: [], alreadyImportedCount: 1 });
+    expect(await service.importFromPicker()).toMatchObject({
+      importedClipIds: [],
+      alreadyImportedCount: 1,
+    });
   });
 });

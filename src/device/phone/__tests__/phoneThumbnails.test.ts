@@ -4,7 +4,13 @@ import { VideoUnavailableError } from '@/src/device/errors';
 import { createThumbnail } from '@/src/device/phone/phoneThumbnails';
 
 import { releasePlayer, resizeImage, videoThumbnails } from './support/mockMediaModules';
-import { addNativeAsset, listFileUris, type NativeAsset, PLATFORMS, resetNativeState } from './support/nativeState';
+import {
+  addNativeAsset,
+  listFileUris,
+  type NativeAsset,
+  PLATFORMS,
+  resetNativeState,
+} from './support/nativeState';
 
 function createAssetThumbnail(overrides: Partial<NativeAsset> = {}) {
   const video = { kind: 'asset', assetId: addNativeAsset(overrides).id } as const;
@@ -30,7 +36,9 @@ describe.each(PLATFORMS)('thumbnails on %s', (platform) => {
   });
 
   it('rejects an unreadable video and leaves no file', async () => {
-    await expect(createAssetThumbnail({ isUnreadable: true })).rejects.toThrow(VideoUnavailableError);
+    await expect(createAssetThumbnail({ isUnreadable: true })).rejects.toThrow(
+      VideoUnavailableError,
+    );
     expect(listFileUris()).toEqual([]);
   });
 });

@@ -6,4 +6,7 @@ jest.mock('expo-media-library/legacy', () => jest.requireActual('./mockMediaLibr
 jest.mock('expo-image-picker', () => jest.requireActual('./mockMediaModules').imagePicker);
 jest.mock('expo-video', () => jest.requireActual('./mockMediaModules').video);
 jest.mock('expo-video-thumbnails', () => jest.requireActual('./mockMediaModules').videoThumbnails);
-jest.mock('expo-image-manipulator', () => jest.requireActual('./mockMediaModules').imageManipulator);
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('./mockMediaModules').imageManipulator,
+);

@@ -10,7 +10,15 @@ function writeCacheFile(directory: string, fileExtension: string, size = 1) {
   return uri;
 }
 
-function copyPickedAsset({ rawId, filename, size, duration, width, height, ...asset }: NativeAsset) {
+function copyPickedAsset({
+  rawId,
+  filename,
+  size,
+  duration,
+  width,
+  height,
+  ...asset
+}: NativeAsset) {
   if (asset.isUnreadable || size > nativeState.availableDiskSpace) throw new Error('Copy failed');
   const isIos = Platform.OS === 'ios';
   return {
