@@ -32,7 +32,7 @@ def create_main_user(now: datetime, samples: list[SampleVideo]) -> User:
     create_tag(user.id, uuid4(), name="Pause Squat")
     create_backed_up_clips(user, lifts, samples)
 
-    squats = _filter_lifts(lifts, "Squat")[:1] + _filter_lifts(records, "Squat")
+    squats = [lift for lift in _filter_lifts(lifts, "Squat") if lift.reps == 3]
     powerlifts = _filter_lifts(records, "Deadlift", "Bench press")
     olympic_lifts = _filter_lifts(records, "Snatch", "Clean & jerk")
     _create_collection(user, "Road to 180", CollectionKind.TRANSFORMATION, squats)

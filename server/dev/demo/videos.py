@@ -62,9 +62,10 @@ def link_cloud_copy(sample: SampleVideo, clip_id: UUID) -> CloudCopy:
 def _process_sample(entry: dict[str, Any]) -> SampleVideo:
     path = SAMPLE_DIRECTORY / entry["file"]
     source = CloudCopy(size_bytes=path.stat().st_size, content_type="video/mp4")
-    get_object_store().upload_object(source.original_key, path, content_type=source.content_type)
     # The samples already have the rendition's format, so only the poster needs ffmpeg.
-    source.rendition_key = source.original_key
+    source.rendition_key = f"{source.key_prefix}rendition.mp4"
+    for key in (source.original_key, source.rendition_key):
+        get_object_store().upload_object(key, path, content_type=source.content_type)
     return SampleVideo(
         exercise=entry["exercise"].replace(" and ", " & "),
         duration_sec=entry["durationSec"],
