@@ -70,7 +70,7 @@ export class PosterService {
     const subscription = { clipId };
     this.subscriptions.add(subscription);
     // Deferred, so that the tiles of one render share a run.
-    queueMicrotask(() => this.scheduler?.requestRun());
+    setTimeout(() => this.scheduler?.requestRun(), 0);
     return () => this.subscriptions.delete(subscription);
   }
 
