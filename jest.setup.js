@@ -10,5 +10,9 @@ jest.mock(
 );
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-video', () => require('./src/services/playback/__tests__/support/fakeExpoVideo'));
+jest.mock('@gorhom/bottom-sheet', () =>
+  require('./components/ui/__tests__/support/fakeBottomSheet'),
+);
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
 require('./src/i18n');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { ClipThumbnail } from '@/components/clips/ClipThumbnail';
+import { Thumbnail } from '@/components/clips/Thumbnail';
 import { NewCollectionSheet } from '@/components/collections/NewCollectionSheet';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -51,15 +52,17 @@ function CollectionChooser({
 
   function renderRow(collection: CollectionSummary): ReactElement {
     const newClipIds = difference(clipIds, collection.clipIds);
+    const [coverClip] = collection.coverClips;
     const isAlreadyAdded = newClipIds.length === 0;
     return (
       <ListRow
         key={collection.id}
         leading={
-          <ClipThumbnail
-            clip={collection.coverClips[0] ?? { thumbnailPath: null }}
-            style={styles.thumbnail}
-          />
+          coverClip ? (
+            <ClipThumbnail clip={coverClip} style={styles.thumbnail} />
+          ) : (
+            <Thumbnail uri={null} style={styles.thumbnail} />
+          )
         }
         title={collection.name}
         subtitle={
