@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { pick, pickBy } from 'es-toolkit';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { DisplayNameField } from '@/components/auth/DisplayNameField';
 import { TrainingFields } from '@/components/auth/TrainingFields';
 import { Button } from '@/components/ui/Button';
-import { confirmDiscard } from '@/components/ui/confirmDiscard';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useProfileForm } from '@/src/hooks/auth/useProfileForm';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
@@ -24,11 +23,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): React
   );
   const { dirtyFields, isDirty, isSubmitSuccessful } = formState;
 
-  usePreventRemove(isDirty && !isSubmitSuccessful, ({ data }) => {
-    void confirmDiscard().then((isConfirmed) => {
-      if (isConfirmed) navigation.dispatch(data.action);
-    });
-  });
+  useDiscardGuard(isDirty && !isSubmitSuccessful);
   // Leaving waits for the render that turns off the discard prompt.
   useEffect(() => {
     if (isSubmitSuccessful) navigation.goBack();
