@@ -107,7 +107,7 @@ export const avatarToneNames = ['accent', 'violet', 'teal', 'lime', 'rose', 'ora
 
 /** Top-to-bottom `LinearGradient` colors that keep white text legible over bright video. */
 export const gradients = {
-  videoTop: [applyOpacity(BLACK, 0.7), applyOpacity(BLACK, 0.45), applyOpacity(BLACK, 0)],
+  videoTop: [applyOpacity(BLACK, 0.68), applyOpacity(BLACK, 0.52), applyOpacity(BLACK, 0)],
   videoBottom: [applyOpacity(BLACK, 0), applyOpacity(BLACK, 0.6), applyOpacity(BLACK, 0.88)],
 } as const;
 

@@ -15,6 +15,8 @@ export interface ClipGridProps {
   data: ClipGridData;
   tileOptions: TileOptions;
   emptyState: ReactElement;
+  /** Space after the last row, for a control that floats over the grid. */
+  bottomInset?: number;
   renderSessionHeader?: (row: SessionHeaderRow) => ReactElement;
   /** Called once the first rows are measured, from when `scrollToIndex` is accurate. */
   onLoad?: () => void;
@@ -26,6 +28,7 @@ export function ClipGrid({
   data,
   tileOptions,
   emptyState,
+  bottomInset = 0,
   renderSessionHeader,
   onLoad,
 }: ClipGridProps): ReactElement {
@@ -45,7 +48,6 @@ export function ClipGrid({
   return (
     <FlashList
       ref={ref}
-      testID="clip-grid"
       data={data.rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
@@ -61,12 +63,11 @@ export function ClipGrid({
       onLoad={onLoad}
       onEndReached={data.loadMoreRows}
       onEndReachedThreshold={3}
-      contentContainerStyle={styles.listContent}
+      contentContainerStyle={{ paddingBottom: spacing.lg + bottomInset }}
     />
   );
 }
 
 const styles = StyleSheet.create({
   stateContent: { flexGrow: 1 },
-  listContent: { paddingBottom: spacing.lg },
 });

@@ -48,7 +48,6 @@ export const ClipTile = memo(function ClipTile({
   return (
     <View style={[styles.tile, style]}>
       <Pressable
-        testID="clip-tile"
         role={isSelected === undefined ? 'button' : 'checkbox'}
         aria-checked={isSelected}
         aria-label={describeClip(clip, units)}

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     justifyContent: 'space-between',
-    height: 52,
+    height: 46,
     padding: 6,
   },
   achievements: { alignItems: 'flex-start', gap: spacing.xs },

@@ -5,6 +5,9 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { gradients, spacing } from '@/src/theme';
 
+/** The second stop is where the text begins, which gives it 4.5:1 over a white frame. */
+const GRADIENT_STOPS = [0, 0.45, 1] as const;
+
 interface ThumbnailCaptionProps {
   /** The small line above the title. */
   overline?: string | null;
@@ -24,7 +27,11 @@ export function ThumbnailCaption({
 }: ThumbnailCaptionProps): ReactElement {
   const isLarge = size === 'large';
   return (
-    <LinearGradient colors={gradients.videoBottom} style={[styles.caption, styles[size], style]}>
+    <LinearGradient
+      colors={gradients.videoBottom}
+      locations={GRADIENT_STOPS}
+      style={[styles.caption, styles[size], style]}
+    >
       {overline ? (
         <Text
           variant={isLarge ? 'caption' : 'micro'}

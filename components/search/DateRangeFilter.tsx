@@ -1,3 +1,4 @@
+import { getYear, parseISO } from 'date-fns';
 import { isEqual } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -53,7 +54,7 @@ function DateRangePicker({
           <Chip
             key={name}
             role="radio"
-            label={t(`date.${name}`)}
+            label={t(`date.${name}`, { year: getYear(parseISO(range.startDate)) })}
             isSelected={isEqual(range, value)}
             onPress={() => applyPreset(range)}
           />

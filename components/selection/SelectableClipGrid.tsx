@@ -1,6 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
 
 import { ClipGrid, type ClipGridProps } from '@/components/clips/ClipGrid';
+import { SELECTION_ACTION_HEIGHT } from '@/components/selection/SelectionAction';
 import { SelectionToolbar } from '@/components/selection/SelectionToolbar';
 import type { ClipSelection } from '@/components/selection/useClipSelection';
 import { ClipDetailsSheet } from '@/components/tags/ClipDetailsSheet';
@@ -26,7 +27,11 @@ export function SelectableClipGrid({
   return (
     <>
       {/* Without `onLongPress` in selection mode, releasing the first long press would deselect. */}
-      <ClipGrid {...gridProps} tileOptions={{ ...modeOptions, onLongPress: toggleClip }} />
+      <ClipGrid
+        {...gridProps}
+        bottomInset={selection.isActive ? SELECTION_ACTION_HEIGHT : 0}
+        tileOptions={{ ...modeOptions, onLongPress: toggleClip }}
+      />
       {selection.isActive && <SelectionToolbar selection={selection} />}
       {editedClip && (
         <ClipDetailsSheet isOpen clip={editedClip} onClose={() => setEditedClip(null)} />

@@ -6,6 +6,8 @@ import { Pressable } from '@/components/ui/Pressable';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { spacing, type ColorName } from '@/src/theme';
 
+export const SELECTION_ACTION_HEIGHT = 62;
+
 interface SelectionActionProps {
   icon: IconName;
   label: string;
@@ -41,6 +43,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    minHeight: 62,
+    height: SELECTION_ACTION_HEIGHT,
   },
 });

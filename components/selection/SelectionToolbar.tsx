@@ -11,6 +11,7 @@ import { DatePickerSheet } from '@/components/ui/DatePickerSheet';
 import { useRemoveClips } from '@/src/hooks/clips/useRemoveClips';
 import { useSelectionSummary, useUpdateSelectedClips } from '@/src/hooks/clips/useSelectedClips';
 import { showToast } from '@/src/store/toastStore';
+import { radii, shadows, spacing } from '@/src/theme';
 import type { ClipChanges } from '@/src/types/library';
 import { formatSessionDate } from '@/src/utils/formatDate';
 
@@ -112,9 +113,15 @@ export function SelectionToolbar({ selection }: { selection: ClipSelection }): R
 
 const useStyles = createStyles(({ colors }) => ({
   toolbar: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    left: spacing.sm,
     flexDirection: 'row',
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.card,
+    boxShadow: shadows.floating,
   },
 }));

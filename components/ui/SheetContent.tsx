@@ -91,7 +91,7 @@ export function SheetContent({
             collapsable={false}
             style={[
               styles.content,
-              { paddingTop: headerHeight, paddingBottom: footerHeight + spacing.sm },
+              { paddingTop: headerHeight, paddingBottom: footerHeight + spacing.md },
             ]}
           >
             {children}

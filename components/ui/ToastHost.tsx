@@ -28,7 +28,7 @@ export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const { toast, toastId } = useStore(toastStore);
   return (
-    <View style={[styles.host, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.host, { top: insets.top + spacing.xxs }]}>
       {toast && <Toast key={toastId} {...toast} />}
     </View>
   );
@@ -98,5 +98,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: 14 },
+  text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
 }));

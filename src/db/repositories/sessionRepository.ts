@@ -1,3 +1,5 @@
+import { compact, uniq } from 'es-toolkit';
+
 import type { Queryable } from '@/src/db/connection';
 import { CLIP_COLUMNS, mapClipRow, type ClipRow } from '@/src/db/repositories/clipRows';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
@@ -43,20 +45,18 @@ export async function summarizeSession(
   queryable: Queryable,
   sessionDate: string,
 ): Promise<SessionSummary> {
-  const tags = await queryable.getAll<{ name: string }>(
-    `SELECT tags.name FROM clips
-     JOIN clip_tags ON clip_tags.clip_id = clips.id JOIN tags ON tags.id = clip_tags.tag_id
-     WHERE session_date = ? GROUP BY tags.id ORDER BY min(recorded_at), tags.name_key`,
+  const rows = await queryable.getAll<{ clipId: string; tagName: string | null }>(
+    `SELECT clips.id AS clipId, tags.name AS tagName FROM clips
+     LEFT JOIN clip_tags ON clip_tags.clip_id = clips.id
+     LEFT JOIN tags ON tags.id = clip_tags.tag_id
+     WHERE session_date = ? ORDER BY recorded_at, clips.id, tags.name_key`,
     [sessionDate],
   );
-  const untaggedClipIds = await selectIds(
-    queryable,
-    `SELECT id FROM clips
-     WHERE session_date = ? AND NOT EXISTS (SELECT 1 FROM clip_tags WHERE clip_id = clips.id)
-     ORDER BY recorded_at, id`,
-    [sessionDate],
-  );
-  return { tags, untaggedClipIds, clipIds: await listSessionClipIds(queryable, sessionDate) };
+  return {
+    tags: uniq(compact(rows.map((row) => row.tagName))).map((name) => ({ name })),
+    clipIds: uniq(rows.map((row) => row.clipId)),
+    untaggedClipIds: rows.filter((row) => row.tagName === null).map((row) => row.clipId),
+  };
 }
 
 export async function listRecentSessions(
