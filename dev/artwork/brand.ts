@@ -3,8 +3,9 @@ import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 const ACCENT = '#4facfe';
 const BACKGROUND = '#121212';
 const WHITE = '#ffffff';
+const FORESHORTENING = 0.74;
 
-/** `radiusRatio` is the plate's radius as a ratio of `size`. */
+/** `radiusRatio` is the mark's radius as a ratio of `size`. */
 type BrandImage = {
   file: string;
   size: number;
@@ -14,50 +15,56 @@ type BrandImage = {
 };
 
 export const BRAND_IMAGES: BrandImage[] = [
-  { file: 'icon.png', size: 1024, radiusRatio: 0.315, color: ACCENT, background: BACKGROUND },
+  { file: 'icon.png', size: 1024, radiusRatio: 0.41, color: ACCENT, background: BACKGROUND },
   // Android's safe zone is a centered circle with a radius of 0.305 of the size.
-  { file: 'adaptive-icon.png', size: 1024, radiusRatio: 0.208, color: ACCENT },
-  { file: 'monochrome-icon.png', size: 1024, radiusRatio: 0.208, color: WHITE },
-  { file: 'notification-icon.png', size: 96, radiusRatio: 0.42, color: WHITE },
-  { file: 'splash-icon.png', size: 1024, radiusRatio: 0.32, color: ACCENT },
-  { file: 'logo.png', size: 192, radiusRatio: 0.45, color: ACCENT },
+  { file: 'adaptive-icon.png', size: 1024, radiusRatio: 0.28, color: ACCENT },
+  { file: 'monochrome-icon.png', size: 1024, radiusRatio: 0.28, color: WHITE },
+  { file: 'notification-icon.png', size: 96, radiusRatio: 0.5, color: WHITE },
+  { file: 'splash-icon.png', size: 1024, radiusRatio: 0.33, color: ACCENT },
+  { file: 'logo.png', size: 192, radiusRatio: 0.5, color: ACCENT },
 ];
 
-function fillCircle(context: SKRSContext2D, x: number, y: number, radius: number): void {
+/** A disc on the bar, foreshortened by the three-quarter view. */
+function fillDisc(context: SKRSContext2D, x: number, y: number, radius: number): void {
   context.beginPath();
-  context.arc(x, y, radius, 0, 2 * Math.PI);
+  context.ellipse(x, y, radius * FORESHORTENING, radius, 0, 0, 2 * Math.PI);
   context.fill();
 }
 
-/** A bumper plate of radius 100 with a film reel's holes, whose rim unrolls into a strip of film. */
-function drawMark(context: SKRSContext2D): void {
-  fillCircle(context, 0, 0, 100);
-  context.beginPath();
-  context.roundRect(0, 79, 110, 21, [0, 6, 6, 0]);
-  context.fill();
-
+function eraseDisc(context: SKRSContext2D, x: number, y: number, radius: number): void {
   context.globalCompositeOperation = 'destination-out';
-  context.lineWidth = 8;
+  fillDisc(context, x, y, radius);
+  context.globalCompositeOperation = 'source-over';
+}
+
+function drawSleeve(context: SKRSContext2D, x: number, length: number): void {
   context.beginPath();
-  context.arc(0, 0, 75, 0, 2 * Math.PI);
-  context.moveTo(0, 75);
-  context.lineTo(110, 75);
-  context.stroke();
-  fillCircle(context, 0, 0, 9);
-  for (let index = 0; index < 5; index++) {
-    const angle = (index * 2 * Math.PI) / 5;
-    fillCircle(context, 41 * Math.sin(angle), -41 * Math.cos(angle), 17.5);
-  }
-  context.beginPath();
-  for (const x of [34, 53, 72, 91]) context.roundRect(x, 85, 11, 9, 2);
+  context.roundRect(x, -9, length, 18, 6);
   context.fill();
+}
+
+/** The loaded end of a barbell, whose outer plate is a film reel. It fits a circle of radius 100. */
+function drawMark(context: SKRSContext2D): void {
+  context.rotate(-Math.PI / 8);
+  drawSleeve(context, 50, 50);
+  for (const x of [22, 0, -22]) {
+    eraseDisc(context, x + 6, 0, 69);
+    fillDisc(context, x, 0, 68);
+  }
+  for (let index = 0; index < 5; index++) {
+    const angle = ((index - 2) * Math.PI) / 3;
+    eraseDisc(context, -22 + 42 * FORESHORTENING * Math.cos(angle), 42 * Math.sin(angle), 15);
+  }
+  eraseDisc(context, -22, 0, 17);
+  context.clearRect(-100, -14, 78, 28);
+  drawSleeve(context, -100, 84);
 }
 
 export function renderBrandImage({ size, radiusRatio, color, background }: BrandImage): Buffer {
   const canvas = createCanvas(size, size);
   const context = canvas.getContext('2d');
   const scale = (size * radiusRatio) / 100;
-  context.setTransform(scale, 0, 0, scale, size / 2 - 3 * scale, size / 2);
+  context.setTransform(scale, 0, 0, scale, size / 2, size / 2);
   context.fillStyle = color;
   drawMark(context);
   if (background) {

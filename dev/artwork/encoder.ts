@@ -10,7 +10,7 @@ import type { Scene } from './scenes';
 const FRAME_RATE = 30;
 const INPUT_OPTIONS = `-y -v error -f rawvideo -pix_fmt rgba -s ${FRAME_WIDTH}x${FRAME_HEIGHT} -r ${FRAME_RATE} -i -`;
 /** The CRF keeps the ten clips under 3 MB in total. */
-const H264_OPTIONS = `-c:v libx264 -preset medium -crf 26 -g ${FRAME_RATE} -sc_threshold 0 -pix_fmt yuv420p -movflags +faststart`;
+const H264_OPTIONS = `-c:v libx264 -preset veryslow -tune animation -crf 27 -g ${FRAME_RATE} -sc_threshold 0 -pix_fmt yuv420p -movflags +faststart`;
 const COLOR_OPTIONS = '-colorspace bt709 -color_primaries bt709 -color_trc bt709';
 
 type EncodingJob = {

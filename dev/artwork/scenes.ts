@@ -30,10 +30,10 @@ export type Scene = {
   isMirrored?: boolean;
 };
 
-const STANDING_CAMERA: Camera = { eyeHeight: 1.2, center: [-0.04, 0.86], viewWidth: 1.72 };
-const OVERHEAD_CAMERA: Camera = { eyeHeight: 1.3, center: [-0.04, 1.15], viewWidth: 1.92 };
-const BENCH_CAMERA: Camera = { eyeHeight: 2.1, center: [-0.06, 0.72], viewWidth: 1.85 };
-const PULL_UP_CAMERA: Camera = { eyeHeight: 1.5, center: [-0.04, 1.42], viewWidth: 1.85 };
+const STANDING_CAMERA: Camera = { eyeHeight: 1.2, center: [-0.05, 0.84], viewWidth: 1.68 };
+const OVERHEAD_CAMERA: Camera = { eyeHeight: 1.3, center: [-0.04, 1.12], viewWidth: 1.95 };
+const BENCH_CAMERA: Camera = { eyeHeight: 2.1, center: [-0.02, 0.66], viewWidth: 1.98 };
+const PULL_UP_CAMERA: Camera = { eyeHeight: 1.5, center: [-0.04, 1.46], viewWidth: 1.85 };
 
 export const SCENES: Scene[] = [
   {

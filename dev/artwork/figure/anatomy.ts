@@ -1,7 +1,10 @@
 import { createLoft, type Mesh, type Section } from '../graphics/mesh';
 import type { Vector } from '../graphics/vector';
 
-export type Physique = Record<'torso' | 'neck' | 'upperArm' | 'forearm' | 'thigh' | 'shin', Mesh>;
+export type Physique = Record<
+  'torso' | 'skull' | 'neck' | 'upperArm' | 'forearm' | 'thigh' | 'shin',
+  Mesh
+>;
 
 /** A Gaussian bulge, mirrored across z = 0. */
 type Muscle = { center: Vector; radii: Vector; height: number };
@@ -26,7 +29,7 @@ const GLUTES: Muscle = { center: [-0.11, -0.005, 0.07], radii: [0.09, 0.09, 0.07
 const ABDOMINALS: Muscle = { center: [0.1, 0.22, 0.035], radii: [0.06, 0.11, 0.03], height: 0.006 };
 
 /** An arm's front is its elbow side and a leg's front is its knee side. */
-function createLimbs(armGirth: number, legGirth: number): Omit<Physique, 'torso'> {
+function createLimbs(armGirth: number, legGirth: number): Omit<Physique, 'torso' | 'skull'> {
   return {
     neck: createBodyPart(
       [
@@ -89,8 +92,22 @@ function createLimbs(armGirth: number, legGirth: number): Omit<Physique, 'torso'
   };
 }
 
+function createSkull(jaw: Section[]): Mesh {
+  const cranium: Section[] = [
+    [0.01, 0.094, 0.098, 0.08],
+    [0.045, 0.096, 0.1, 0.08],
+    [0.085, 0.074, 0.082, 0.064],
+  ];
+  return createLoft([...jaw, ...cranium], { capRatio: 0.4, segmentCount: 32 });
+}
+
 export const MALE_PHYSIQUE: Physique = {
-  ...createLimbs(1.04, 1.03),
+  ...createLimbs(1.1, 1.1),
+  skull: createSkull([
+    [-0.102, 0.092, -0.02, 0.036],
+    [-0.076, 0.097, 0.025, 0.064],
+    [-0.04, 0.098, 0.07, 0.075],
+  ]),
   torso: createBodyPart(
     [
       [-0.01, 0.092, 0.115, 0.16],
@@ -111,7 +128,12 @@ export const MALE_PHYSIQUE: Physique = {
 };
 
 export const FEMALE_PHYSIQUE: Physique = {
-  ...createLimbs(0.84, 0.97),
+  ...createLimbs(0.87, 1.03),
+  skull: createSkull([
+    [-0.088, 0.084, -0.036, 0.022],
+    [-0.066, 0.093, 0.012, 0.052],
+    [-0.03, 0.096, 0.068, 0.074],
+  ]),
   torso: createBodyPart(
     [
       [-0.01, 0.086, 0.12, 0.165],

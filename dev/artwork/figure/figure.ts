@@ -1,6 +1,3 @@
-import { BLACK, mixColors, type Color } from '../graphics/color';
-import { createLoft, type Model } from '../graphics/mesh';
-import { createTransform } from '../graphics/vector';
 import { createHead } from './head';
 import type { Lifter } from './lifters';
 import {
@@ -11,8 +8,11 @@ import {
   getUpperArmColor,
 } from './outfit';
 import type { Skeleton } from './rig';
+import { BLACK, mixColors, type Color } from '../graphics/color';
+import { createLoft, type Model } from '../graphics/mesh';
+import { createTransform } from '../graphics/vector';
 
-const SOLE: Color = 0x2a2c36;
+const SOLE: Color = 0xf6f4ef;
 
 /** The fist's x axis runs along the bar. */
 const FIST = createLoft(
@@ -27,18 +27,18 @@ const FIST = createLoft(
 /** The shoe's y axis runs from heel to toe and its x axis points up; the sole is flattened. */
 const SHOE = createLoft(
   [
-    [-0.03, 0.02, 0.105, 0.042],
-    [0.04, 0.018, 0.11, 0.047],
-    [0.11, -0.018, 0.105, 0.054],
-    [0.175, -0.04, 0.092, 0.042],
+    [-0.012, 0.022, 0.125, 0.045],
+    [0.04, 0.02, 0.125, 0.049],
+    [0.11, -0.02, 0.112, 0.054],
+    [0.172, -0.036, 0.098, 0.043],
   ],
   { displace: ([x, y, z]) => [Math.max(x, -0.085), y, z] },
 );
 
-function getShoeColor({ shoes, bottom }: Lifter, x: number, y: number): Color {
-  if (x < -0.06 - 0.06 * y) return SOLE;
-  const isStrap = Math.abs(y - 0.065 - 0.4 * x) < 0.013;
-  return isStrap ? bottom : shoes;
+function getShoeColor({ shoes }: Lifter, x: number, y: number, z: number): Color {
+  const isLace = y > 0.04 && y < 0.125 && Math.abs(z) < 0.021 && y % 0.022 < 0.009;
+  if (isLace || x < -0.06 - 0.06 * y) return SOLE;
+  return y < -0.01 || y > 0.165 ? mixColors(shoes, BLACK, 0.25) : shoes;
 }
 
 function getFistColor({ skin }: Lifter, x: number, y: number): Color {
@@ -58,7 +58,7 @@ export function createFigure(lifter: Lifter, skeleton: Skeleton, hairSway: numbe
     ...skeleton.legs.flatMap(({ upper, lower, foot }): Model[] => [
       { mesh: physique.thigh, transform: upper, material: (x, y) => getThighColor(lifter, x, y) },
       { mesh: physique.shin, transform: lower, material: (x, y) => getShinColor(lifter, x, y) },
-      { mesh: SHOE, transform: foot, material: (x, y) => getShoeColor(lifter, x, y) },
+      { mesh: SHOE, transform: foot, material: (x, y, z) => getShoeColor(lifter, x, y, z) },
     ]),
     ...skeleton.arms.flatMap(({ upper, lower, end }): Model[] => [
       {

@@ -1,3 +1,4 @@
+import type { Lifter } from './lifters';
 import { BLACK, mixColors, type Color } from '../graphics/color';
 import { getSmoothstep } from '../graphics/interpolation';
 import { createLoft, createSphere, type Mesh, type Model } from '../graphics/mesh';
@@ -8,27 +9,15 @@ import {
   type Transform,
   type Vector,
 } from '../graphics/vector';
-import type { Lifter } from './lifters';
 
 const EYE: Color = 0x1d1418;
 const SCLERA: Color = 0xf6ece4;
 const LIPS: Color = 0x8e2a30;
 
-const SKULL = createLoft(
-  [
-    [-0.108, 0.09, -0.025, 0.03],
-    [-0.08, 0.097, 0.025, 0.06],
-    [-0.04, 0.099, 0.07, 0.073],
-    [0.01, 0.094, 0.098, 0.079],
-    [0.045, 0.096, 0.1, 0.079],
-    [0.085, 0.074, 0.082, 0.064],
-  ],
-  { capRatio: 0.5, segmentCount: 32 },
-);
 const NOSE = createLoft(
   [
-    [-0.026, 0.026, 0.01, 0.016],
-    [0.012, 0.005, 0.01, 0.007],
+    [-0.022, 0.02, 0.01, 0.014],
+    [0.008, 0.003, 0.01, 0.006],
   ],
   { capRatio: 0.6 },
 );
@@ -44,10 +33,10 @@ const HAIR_CROWN = createLoft(
   { capRatio: 0.58 },
 );
 const HAIR_LOCK = createLoft([
-  [-0.07, 0.012, 0.012, 0.018],
-  [0.02, 0.026, 0.026, 0.026],
-  [0.07, 0.025, 0.026, 0.022],
-  [0.108, 0.018, -0.006, 0.006],
+  [-0.075, -0.008, 0.036, 0.02],
+  [0, 0.022, 0.028, 0.028],
+  [0.055, 0.026, 0.03, 0.026],
+  [0.082, 0.016, 0.018, 0.016],
 ]);
 const CURL = createSphere(0.024);
 const BUN = createSphere(0.058);
@@ -69,14 +58,15 @@ function getFaceColor({ skin, hair, hasBeard }: Lifter, x: number, y: number, z:
     const eyeOffset = Math.abs(z) - 0.035;
     if (
       Math.abs(eyeOffset) < 0.02 &&
-      Math.abs(y - 0.029 - 0.14 * eyeOffset + 9 * eyeOffset ** 2) < 0.0036
+      Math.abs(y - 0.029 - 0.05 * eyeOffset + 9 * eyeOffset ** 2) < 0.0036
     )
       return mixColors(hair, BLACK, 0.3);
     if (Math.hypot(eyeOffset / 0.016, (y - 0.009) / 0.007) < 1)
       return Math.abs(eyeOffset) < 0.007 || y > 0.0115 ? EYE : SCLERA;
-    if (Math.hypot(z / 0.024, (y + 0.06) / 0.0065) < 1) return mixColors(skin, LIPS, 0.55);
+    if (Math.hypot(z / 0.023, (y + 0.053 - 7 * z * z) / 0.006) < 1)
+      return mixColors(skin, LIPS, 0.55);
   }
-  const beardLine = -0.044 + 0.06 * getSmoothstep(0.055, 0.01, x);
+  const beardLine = -0.038 + 0.055 * getSmoothstep(0.055, 0.01, x);
   return hasBeard && x > 0 && y < beardLine ? mixColors(skin, hair, 0.85) : skin;
 }
 
@@ -118,7 +108,7 @@ function createHair({ hair, hairStyle, top }: Lifter, head: Transform, sway: num
       const root: Vector = [-0.108, 0.085, 0];
       const transform = createTransform(
         transformPoint(head, root),
-        [-0.25 - sway, -1, 0.15],
+        [-0.4 - sway, -1, 0.25],
         [-1, 0, 0.3],
       );
       return [attachMesh(HAIR_TIE, root, top), { mesh: PONYTAIL, transform, material: hair }];
@@ -129,7 +119,11 @@ function createHair({ hair, hairStyle, top }: Lifter, head: Transform, sway: num
 export function createHead(lifter: Lifter, head: Transform, hairSway: number): Model[] {
   const flushedSkin = mixColors(lifter.skin, LIPS, 0.08);
   return [
-    { mesh: SKULL, transform: head, material: (x, y, z) => getFaceColor(lifter, x, y, z) },
+    {
+      mesh: lifter.physique.skull,
+      transform: head,
+      material: (x, y, z) => getFaceColor(lifter, x, y, z),
+    },
     { mesh: NOSE, transform: translateTransform(head, [0.092, 0, 0]), material: flushedSkin },
     ...[-0.078, 0.078].map((z) => ({
       mesh: EAR,

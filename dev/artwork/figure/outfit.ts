@@ -1,12 +1,13 @@
-import { BLACK, mixColors, type Color } from '../graphics/color';
 import type { Lifter } from './lifters';
+import { BLACK, mixColors, type Color } from '../graphics/color';
 
 const TRIM: Color = 0xf3f4f8;
 
 const BUCKLE: Color = 0xcdd3dd;
 
-function isSideStripe(x: number): boolean {
-  return Math.abs(x) < 0.007;
+function getLeggingsColor(fabric: Color, x: number): Color {
+  const isSeam = Math.abs(x) < 0.006;
+  return isSeam ? mixColors(fabric, TRIM, 0.45) : fabric;
 }
 
 /** Below 1 inside the neckline or an armhole; just above 1 on their hems. */
@@ -39,8 +40,8 @@ export function getThighColor(
   x: number,
   y: number,
 ): Color {
-  if (bottomStyle === 'leggings' || y < 0.25)
-    return y > 0.02 && isSideStripe(x) ? mixColors(bottom, TRIM, 0.7) : bottom;
+  if (bottomStyle === 'leggings') return y > 0.02 ? getLeggingsColor(bottom, x) : bottom;
+  if (y < 0.25) return bottom;
   if (y < 0.268) return mixColors(bottom, BLACK, 0.3);
   return y > 0.365 ? (kneeSleeves ?? skin) : skin;
 }
@@ -51,7 +52,7 @@ export function getShinColor(
   y: number,
 ): Color {
   if (bottomStyle === 'leggings') {
-    if (y < 0.32) return isSideStripe(x) ? mixColors(bottom, TRIM, 0.7) : bottom;
+    if (y < 0.32) return getLeggingsColor(bottom, x);
     return y < 0.38 ? skin : TRIM;
   }
   if (y < 0.1) return kneeSleeves ?? skin;

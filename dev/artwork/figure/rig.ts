@@ -112,7 +112,7 @@ export function solveSkeleton(pose: Pose): Skeleton {
     transformPoint(torso, [-0.008, 0.545, 0]),
     (pose.torsoPitch + pose.headPitch) / 2 + 6,
   );
-  const head = createPitchedTransform(transformPoint(neck, [0.006, 0.165, 0]), pose.headPitch);
+  const head = createPitchedTransform(transformPoint(neck, [0.006, 0.152, 0]), pose.headPitch);
   const shoulderY = transformPoint(torso, [0, TORSO_LENGTH, 0])[1] + pose.shrug;
   const barY = shoulderY + pose.barReach * getVerticalReach(pose);
   const elbowRadians = (pose.elbowAngle * Math.PI) / 180;

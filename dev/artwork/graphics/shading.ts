@@ -32,13 +32,13 @@ function shadeSample(buffer: GeometryBuffer, index: number, lighting: Lighting):
   const y = buffer.normals[index * 3 + 1] ?? 0;
   const z = buffer.normals[index * 3 + 2] ?? 0;
   const length = Math.sqrt(x * x + y * y + z * z) || 1;
-  const diffuse = (0.66 * x + 0.55 * y + 0.51 * z) / length;
+  const diffuse = (0.58 * x + 0.55 * y + 0.6 * z) / length;
   const occluderDistance = getDepthDelta(buffer, index, CONTACT_SHADOW_OFFSET);
   const exposure = occluderDistance < 0.3 ? 1 - getSmoothstep(0.03, 0.045, occluderDistance) : 1;
   const isRim = getDepthDelta(buffer, index, KEY_RIM_OFFSET) < -0.3;
 
   const illumination =
-    0.62 * getSmoothstep(0.24, 0.32, diffuse) * exposure + 0.38 * getSmoothstep(-0.5, 0.8, diffuse);
+    0.62 * getSmoothstep(0.3, 0.38, diffuse) * exposure + 0.38 * getSmoothstep(-0.5, 0.8, diffuse);
   let color = mixColors(multiplyColors(base, lighting.shade), base, illumination);
   if (diffuse > 0.84)
     color = mixColors(color, lighting.light, 0.14 * getSmoothstep(0.84, 0.89, diffuse) * exposure);

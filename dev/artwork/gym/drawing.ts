@@ -1,8 +1,8 @@
 import type { SKRSContext2D } from '@napi-rs/canvas';
 
+import type { Palette } from './palettes';
 import { projectPoint, type Camera } from '../graphics/camera';
 import type { Vector } from '../graphics/vector';
-import type { Palette } from './palettes';
 
 export const WINDOW_WALL_Z = -2.6;
 export const SIDE_WALL_X = -4.3;

@@ -1,8 +1,8 @@
+import { createPlate, PLATE_COLORS, STEEL } from './barbell';
+import type { Palette } from './palettes';
 import { BLACK, mixColors, type Color } from '../graphics/color';
 import { createBox, createCylinder, createLathe, createSphere, type Model } from '../graphics/mesh';
 import { createTransform, FORWARD, UP, type Vector } from '../graphics/vector';
-import { createPlate, PLATE_COLORS, STEEL } from './barbell';
-import type { Palette } from './palettes';
 
 export const PULL_UP_BAR_HEIGHT = 2.2;
 
@@ -33,7 +33,7 @@ function createUpright(base: Vector, height: number, color: Color): Model {
 
 export function createBench(): Model[] {
   return [
-    createBlock([-0.08, 0.37, 0], [1.16, 0.07, 0.29], 0x262836),
+    createBlock([-0.08, 0.37, 0], [1.16, 0.07, 0.29], 0x4a5068),
     ...[-0.52, 0.36].flatMap((x) => [
       createBlock([x, 0, 0], [0.06, 0.37, 0.06], STEEL),
       createBlock([x, 0, 0], [0.07, 0.04, 0.38], STEEL),
@@ -95,12 +95,14 @@ function createShelves(palette: Palette, color: Color): Model[] {
 /** Colors are mixed with the wall's so that the equipment recedes behind the lifter. */
 export function createBackgroundEquipment(palette: Palette): Model[] {
   const color = mixColors(palette.wall, BLACK, 0.5);
-  const storedPlates = Object.values(PLATE_COLORS).map((plateColor, index) =>
-    createPlate(
-      createTransform([-2.75 + index * 0.13, 0.225, -2.3], FORWARD, UP),
-      mixColors(plateColor, palette.wall, 0.68),
-      color,
-    ),
-  );
+  const storedPlates = Object.values(PLATE_COLORS)
+    .slice(0, 3)
+    .map((plateColor, index) =>
+      createPlate(
+        createTransform([-3.45, 0.45 + index * 0.6, -1.75], FORWARD, UP),
+        mixColors(color, plateColor, 0.08),
+        mixColors(color, palette.wall, 0.6),
+      ),
+    );
   return [...createPowerRack(color), ...createShelves(palette, color), ...storedPlates];
 }

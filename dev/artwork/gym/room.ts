@@ -1,6 +1,3 @@
-import { FRAME_HEIGHT, FRAME_WIDTH } from '../graphics/camera';
-import { BLACK, formatColor, mixColors } from '../graphics/color';
-import type { Vector } from '../graphics/vector';
 import {
   createFloorRectangle,
   createGradient,
@@ -13,6 +10,9 @@ import {
   type DrawingTarget,
 } from './drawing';
 import { drawWindows } from './windows';
+import { FRAME_HEIGHT, FRAME_WIDTH } from '../graphics/camera';
+import { BLACK, formatColor, mixColors } from '../graphics/color';
+import type { Vector } from '../graphics/vector';
 
 const WALL_HEIGHT = 6;
 const WALL_TILES = {
@@ -104,11 +104,7 @@ function drawPlatform(target: DrawingTarget): void {
   context.filter = 'blur(3px)';
   for (const x of [-0.9, -0.3, 0.3]) {
     for (const z of [-1.6, -0.8, 0])
-      fillPolygon(
-        target,
-        createFloorRectangle(x, z, 0.53, 0.72),
-        formatColor(palette.sky[1], 0.13),
-      );
+      fillPolygon(target, createFloorRectangle(x, z, 0.53, 0.72), formatColor(palette.sky[1], 0.1));
   }
   context.restore();
 }
@@ -126,7 +122,7 @@ export function drawVignette({ context, palette }: DrawingTarget): void {
   const color = mixColors(palette.floor, BLACK, 0.5);
   const gradient = context.createLinearGradient(0, 0, 0, FRAME_HEIGHT);
   gradient.addColorStop(0, formatColor(color, 0.75));
-  gradient.addColorStop(0.3, formatColor(color, 0.1));
+  gradient.addColorStop(0.26, formatColor(color, 0));
   gradient.addColorStop(0.72, formatColor(color, 0.05));
   gradient.addColorStop(1, formatColor(color, 0.8));
   context.fillStyle = gradient;

@@ -7,7 +7,7 @@ import { transformPoint, type Vector } from '../graphics/vector';
 
 const OPACITY = 0.5;
 /** Only the rows below `MASK_TOP` show the floor, so only they are blurred. */
-const MASK_TOP = FRAME_HEIGHT / 2;
+const MASK_TOP = FRAME_HEIGHT * 0.375;
 const MASK_HEIGHT = FRAME_HEIGHT - MASK_TOP;
 
 function getHalfHull(sortedPoints: Vector[]): Vector[] {

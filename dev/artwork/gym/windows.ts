@@ -1,5 +1,3 @@
-import { BLACK, formatColor, mixColors } from '../graphics/color';
-import type { Vector } from '../graphics/vector';
 import {
   createGradient,
   createWallRectangle,
@@ -11,6 +9,9 @@ import {
   type DrawingTarget,
 } from './drawing';
 import type { Palette } from './palettes';
+import { projectPoint } from '../graphics/camera';
+import { BLACK, formatColor, mixColors } from '../graphics/color';
+import type { Vector } from '../graphics/vector';
 
 type WindowLayout = { outlines: Vector[][]; paneWidth: number; paneHeight: number };
 
@@ -56,6 +57,20 @@ const LAYOUTS: Record<Palette['windowStyle'], WindowLayout> = {
   },
 };
 
+function drawSun({ context, camera, palette }: DrawingTarget): void {
+  const [x, y] = projectPoint(camera, [-1.7, 1.95 + 0.5 * getNoise(palette.wall), WINDOW_WALL_Z]);
+  for (const [radius, alpha] of [
+    [70, 0.12],
+    [48, 0.2],
+    [30, 0.95],
+  ] as const) {
+    context.fillStyle = formatColor(palette.light, alpha);
+    context.beginPath();
+    context.arc(x, y, radius, 0, 2 * Math.PI);
+    context.fill();
+  }
+}
+
 function drawSkyline(target: DrawingTarget): void {
   const { sky, wall } = target.palette;
   const gradient = createGradient(
@@ -65,13 +80,9 @@ function drawSkyline(target: DrawingTarget): void {
     sky.map((color) => formatColor(color)),
   );
   fillPolygon(target, createWallRectangle(-4.5, 0, 5, 4), gradient);
-  fillPolygon(
-    target,
-    createArc(-1.65, 2.2, 0.2, 2 * Math.PI),
-    formatColor(target.palette.light, 0.85),
-  );
+  drawSun(target);
   for (const layer of [1, 2]) {
-    const color = formatColor(mixColors(sky[1], mixColors(sky[0], wall, 0.5), layer * 0.22));
+    const color = formatColor(mixColors(sky[1], mixColors(sky[0], wall, 0.5), layer * 0.32));
     for (let x = -4.2; x < 0.2; x += 0.17 + layer * 0.04) {
       const height = 0.3 + (getNoise(x + layer + (wall % 97)) * 0.8) / layer;
       fillPolygon(target, createWallRectangle(x, 0.95, 0.22, height), color);

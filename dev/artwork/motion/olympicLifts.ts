@@ -1,7 +1,7 @@
-import type { Pose } from '../figure/rig';
-import { PLATE_RADIUS } from '../gym/barbell';
 import { alignToBar, BAR_AT_KNEES, BAR_ON_FLOOR, FRONT_RACK, OVERHEAD, STANDING } from './poses';
 import type { Timeline } from './timeline';
+import type { Pose } from '../figure/rig';
+import { PLATE_RADIUS } from '../gym/barbell';
 
 const CLEAN_GRIP = STANDING.gripHalfWidth;
 const SNATCH_GRIP = 0.48;
@@ -52,8 +52,8 @@ const RACK_CATCH: Pose = {
   shoulderX: -0.02,
   hipY: 0.62,
   torsoPitch: 17,
-  barX: 0.085,
-  elbowAngle: 85,
+  barX: 0.075,
+  elbowAngle: 100,
 };
 const RACK_BOTTOM: Pose = { ...RACK_CATCH, hipY: 0.38 };
 
@@ -79,24 +79,25 @@ export const CLEAN_AND_JERK: Timeline = [
   ...createPull(0.6, CLEAN_GRIP),
   [1.85, RACK_CATCH],
   [2.1, RACK_BOTTOM],
-  [2.5, RACK_CATCH],
-  [2.95, RACK_STANDING],
-  [3.15, RACK_STANDING],
-  [3.5, { ...RACK_STANDING, hipY: 0.81, torsoPitch: 0 }],
+  [2.4, RACK_CATCH],
+  [2.75, RACK_STANDING],
+  [2.92, RACK_STANDING],
+  [3.25, { ...RACK_STANDING, hipY: 0.81, torsoPitch: 0 }],
   [
-    3.72,
+    3.47,
     {
       ...RACK_STANDING,
       shoulderX: -0.07,
       hipY: 0.98,
       headPitch: -18,
+      barX: 0.07,
       barReach: 0.3,
       heelAngle: 20,
     },
   ],
-  [3.84, { ...JERK_SPLIT, hipY: 0.88, barX: 0.04, barReach: 0.72, footSplit: 0.22, footY: 0.04 }],
-  [3.98, JERK_SPLIT],
-  [4.8, JERK_SPLIT],
+  [3.59, { ...JERK_SPLIT, hipY: 0.88, barX: 0.04, barReach: 0.72, footSplit: 0.22, footY: 0.04 }],
+  [3.73, JERK_SPLIT],
+  [4.6, JERK_SPLIT],
   [5.2, { ...JERK_SPLIT, hipY: 0.87, footSplit: 0.28, footX: -0.12, footY: 0.01 }],
   [5.6, { ...JERK_SPLIT, hipY: 0.9, footSplit: 0.19, footX: -0.16 }],
   [6.3, JERK_FINISH],

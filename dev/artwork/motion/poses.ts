@@ -36,10 +36,10 @@ export const FRONT_RACK: Pose = {
   shoulderX: -0.04,
   torsoPitch: -4,
   headPitch: -8,
-  barX: 0.055,
+  barX: 0.045,
   barReach: 0.1,
-  elbowAngle: 70,
-  elbowFlare: 0.5,
+  elbowAngle: 75,
+  elbowFlare: 0.75,
 };
 
 export const OVERHEAD: Pose = {

@@ -1,8 +1,8 @@
+import { alignToBar, BAR_AT_KNEES, BAR_ON_FLOOR, FRONT_RACK, OVERHEAD, STANDING } from './poses';
+import type { Timeline } from './timeline';
 import type { Pose } from '../figure/rig';
 import { PLATE_RADIUS } from '../gym/barbell';
 import { PULL_UP_BAR_HEIGHT } from '../gym/equipment';
-import { alignToBar, BAR_AT_KNEES, BAR_ON_FLOOR, FRONT_RACK, OVERHEAD, STANDING } from './poses';
-import type { Timeline } from './timeline';
 
 const SQUAT_TOP: Pose = {
   ...STANDING,
@@ -10,7 +10,7 @@ const SQUAT_TOP: Pose = {
   torsoPitch: 9,
   barX: -0.02,
   barReach: 0.115,
-  gripHalfWidth: 0.43,
+  gripHalfWidth: 0.35,
   elbowAngle: -25,
   elbowFlare: 0.2,
   stanceHalfWidth: 0.2,
@@ -71,14 +71,14 @@ const BENCH_TOP: Pose = {
   shoulderX: -0.2,
   hipY: 0.56,
   torsoPitch: -92,
-  headPitch: -86,
+  headPitch: -78,
   barX: -0.18,
   barReach: 1,
   gripHalfWidth: 0.37,
   elbowAngle: 50,
   elbowFlare: 0.9,
-  footX: 0.58,
-  stanceHalfWidth: 0.3,
+  footX: 0.52,
+  stanceHalfWidth: 0.26,
 };
 const BENCH_BOTTOM: Pose = { ...BENCH_TOP, barX: -0.07, barReach: 0.29 };
 
@@ -95,7 +95,7 @@ export const BENCH_PRESS: Timeline = [
   [5.5, BENCH_TOP],
 ];
 
-const PRESS_START: Pose = { ...FRONT_RACK, barX: 0.09, elbowAngle: 40 };
+const PRESS_START: Pose = { ...FRONT_RACK, barX: 0.09, elbowAngle: 40, elbowFlare: 0.45 };
 const PRESS_MIDDLE: Pose = {
   ...PRESS_START,
   shoulderX: -0.07,
@@ -107,15 +107,25 @@ const PRESS_MIDDLE: Pose = {
   elbowFlare: 0.7,
 };
 
+const PRESS_ABOVE_HEAD: Pose = {
+  ...PRESS_MIDDLE,
+  headPitch: -10,
+  barX: 0.04,
+  barReach: 0.7,
+  elbowFlare: 1,
+};
+
 export const OVERHEAD_PRESS: Timeline = [
   [0, PRESS_START],
   [0.35, { ...PRESS_START, shrug: 0.012 }],
   [0.7, PRESS_START],
-  [1.45, PRESS_MIDDLE],
-  [2.5, OVERHEAD],
-  [3, OVERHEAD],
-  [3.65, PRESS_MIDDLE],
-  [4.2, PRESS_START],
+  [1.5, PRESS_MIDDLE],
+  [2.1, PRESS_ABOVE_HEAD],
+  [2.7, OVERHEAD],
+  [3.1, OVERHEAD],
+  [3.55, PRESS_ABOVE_HEAD],
+  [3.75, PRESS_MIDDLE],
+  [4.3, PRESS_START],
   [4.5, PRESS_START],
 ];
 
@@ -136,7 +146,7 @@ const PULL_UP_HANG = alignToBar(
 const PULL_UP_TOP = alignToBar(
   {
     ...PULL_UP_HANG,
-    shoulderX: -0.14,
+    shoulderX: -0.16,
     torsoPitch: -14,
     headPitch: -14,
     shrug: -0.01,
