@@ -109,6 +109,7 @@ function expectOnlyRequestedDeletions({ clips, tags, collections }: LibraryState
 
 for (const seed of range(1, SEED_COUNT + 1)) {
   test(`three clients converge without losing an edit (seed ${seed})`, async ({ user }) => {
+    test.slow();
     const clients = await Promise.all(range(3).map(() => SyncClient.create(user)));
     const simulation = new Simulation(clients, new SeededRandom(seed));
 

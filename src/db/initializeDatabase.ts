@@ -11,17 +11,20 @@ const CONNECTION_PRAGMAS = `
   PRAGMA temp_store = MEMORY;
 `;
 
+export function configureConnection(driver: SqliteDriver): Promise<void> {
+  return driver.execAsync(CONNECTION_PRAGMAS);
+}
+
 export async function getSchemaVersion(driver: SqliteDriver): Promise<number> {
   const [row] = await driver.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   return row?.user_version ?? 0;
 }
 
-/** Configures a new connection and applies each pending migration in its own transaction. */
-export async function initializeDatabase(
+/** Applies each pending migration in its own transaction. */
+export async function applyMigrations(
   driver: SqliteDriver,
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<void> {
-  await driver.execAsync(CONNECTION_PRAGMAS);
   const schemaVersion = await getSchemaVersion(driver);
   for (const [index, sql] of migrations.entries()) {
     if (index < schemaVersion) continue;
@@ -30,4 +33,9 @@ export async function initializeDatabase(
       await driver.execAsync(`PRAGMA user_version = ${index + 1}`);
     });
   }
+}
+
+export async function initializeDatabase(driver: SqliteDriver): Promise<void> {
+  await configureConnection(driver);
+  await applyMigrations(driver);
 }

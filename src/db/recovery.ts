@@ -3,7 +3,12 @@ import { Mutex } from 'async-mutex';
 import { createDatabase, type Database, type SqliteDriver } from '@/src/db/connection';
 import { isCorruptionError } from '@/src/db/corruption';
 import type { DatabaseFiles } from '@/src/db/databaseFiles';
-import { getSchemaVersion, initializeDatabase } from '@/src/db/initializeDatabase';
+import {
+  applyMigrations,
+  configureConnection,
+  getSchemaVersion,
+  initializeDatabase,
+} from '@/src/db/initializeDatabase';
 import { setRecoveryNoticePending } from '@/src/db/repositories/recoveryRepository';
 import { findSnapshot, restoreSnapshot, saveSnapshot } from '@/src/db/snapshot';
 
@@ -26,10 +31,11 @@ async function recoverFile(files: DatabaseFiles, fileName: string): Promise<Sqli
 async function openDriver(files: DatabaseFiles, fileName: string): Promise<SqliteDriver> {
   const driver = await files.openFile(fileName);
   try {
+    await configureConnection(driver);
     // A truncated file, or one whose restoration was interrupted, looks like a new database.
     const isNew = (await getSchemaVersion(driver)) === 0;
     if (!isNew || !(await findSnapshot(files, fileName))) {
-      await initializeDatabase(driver);
+      await applyMigrations(driver);
       return driver;
     }
     await driver.closeAsync();

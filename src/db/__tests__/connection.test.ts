@@ -1,5 +1,5 @@
 import type { Database, Transaction } from '@/src/db/connection';
-import { getSchemaVersion, initializeDatabase } from '@/src/db/initializeDatabase';
+import { applyMigrations, getSchemaVersion } from '@/src/db/initializeDatabase';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
 import { createTag } from '@/src/db/repositories/tagRepository';
 
@@ -57,15 +57,15 @@ describe('runTransaction', () => {
   });
 });
 
-describe('initializeDatabase', () => {
+describe('applyMigrations', () => {
   const FIRST_MIGRATION = 'CREATE TABLE first (id)';
   const SELECT_TABLES = 'SELECT name FROM sqlite_schema';
 
   it('applies only pending migrations', async () => {
     const driver = await createTestDriver();
-    await initializeDatabase(driver, [FIRST_MIGRATION]);
+    await applyMigrations(driver, [FIRST_MIGRATION]);
 
-    await initializeDatabase(driver, [FIRST_MIGRATION, 'CREATE TABLE second (id)']);
+    await applyMigrations(driver, [FIRST_MIGRATION, 'CREATE TABLE second (id)']);
 
     expect(await driver.getAllAsync(SELECT_TABLES, [])).toEqual([
       { name: 'first' },
@@ -77,7 +77,7 @@ describe('initializeDatabase', () => {
     const driver = await createTestDriver();
     const migrations = [FIRST_MIGRATION, 'CREATE TABLE second (id); DROP TABLE unknown'];
 
-    await expect(initializeDatabase(driver, migrations)).rejects.toThrow('no such table');
+    await expect(applyMigrations(driver, migrations)).rejects.toThrow('no such table');
 
     expect(await driver.getAllAsync(SELECT_TABLES, [])).toEqual([{ name: 'first' }]);
     expect(await getSchemaVersion(driver)).toBe(1);
