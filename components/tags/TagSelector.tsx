@@ -11,7 +11,7 @@ import { useTags } from '@/src/hooks/tags/useTags';
 import { sizes } from '@/src/theme';
 
 /** With the two trailing chips, this fills two rows. */
-const COLLAPSED_TAG_COUNT = 5;
+const COLLAPSED_TAG_COUNT = 4;
 
 interface TagSelectorProps {
   selectedTagIds: string[];
