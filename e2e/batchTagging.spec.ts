@@ -10,7 +10,9 @@ import { startCountingTaps } from './support/taps';
 const EXERCISE_BY_POSITION = { 1: 'Squat', 5: 'Bench press', 9: 'Deadlift' };
 
 function buildWorkout(clipCount: number) {
-  return Array.from({ length: clipCount }, (_, index) => ({ recordedAt: `2026-03-14T18:${10 + index}` }));
+  return Array.from({ length: clipCount }, (_, index) => ({
+    recordedAt: `2026-03-14T18:${10 + index}`,
+  }));
 }
 
 /** Tags the first of two clips as a squat of 140 kg × 3, and ends on the second. */

@@ -10,7 +10,7 @@ import { PREVIEW_DIRECTORY } from './stackConfig';
 export default function exportPreview() {
   const mode = process.env.E2E_BUNDLE;
   if (mode === 'reuse') return;
-  execSync(`npx expo export --platform web ${mode === 'development' ? '--dev' : '--no-minify'}`, {
+  execSync(`npx expo export --platform web --no-minify ${mode === 'development' ? '--dev' : ''}`, {
     cwd: path.dirname(PREVIEW_DIRECTORY),
     stdio: ['ignore', 'ignore', 'inherit'],
   });
