@@ -21,9 +21,8 @@ POLL_INTERVAL_SECONDS = 0.1
 def run_api_process(environment: dict[str, str]) -> Iterator[int]:
     """Starts one uvicorn process with additional `environment` variables and yields its port."""
     port = _find_free_port()
-    command = [sys.executable, "-m", "uvicorn", "config.asgi:application", "--no-access-log"]
-    command += ["--host", HOST, "--port", str(port), "--log-level", "warning"]
-    command += ["--ws-per-message-deflate", "false"]
+    command = [sys.executable, "-m", "uvicorn", "config.asgi:application"]
+    command += ["--host", HOST, "--port", str(port), "--ws-per-message-deflate", "false"]
     with subprocess.Popen(command, cwd=settings.BASE_DIR, env=os.environ | environment) as process:
         try:
             _wait_until_listening(process, port)

@@ -50,7 +50,7 @@ class RedeemPairingCodeView(APIView):
         user = get_request_user(request)
         data = validate_input(RedeemPairingCodeSerializer, request.data)
         REDEEM_LIMIT_PER_USER.record_attempt(str(user.id))
-        REDEEM_LIMIT_PER_ADDRESS.record_attempt(BaseThrottle().get_ident(request))
+        REDEEM_LIMIT_PER_ADDRESS.record_attempt(str(BaseThrottle().get_ident(request)))
         friendship = redeem_pairing_code(user, data["code"])
         return Response(PairingSerializer(describe_pairing(friendship, user.id)).data)
 
