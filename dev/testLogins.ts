@@ -1,3 +1,6 @@
-/** The accounts that the server's demo seed creates. */
-export const TEST_LOGIN_EMAILS = ['sam@example.com', 'alex@example.com'];
+/** Accounts that the server's demo seed creates. */
+export const TEST_LOGINS = [
+  { email: 'sam@example.com', description: 'Months of training, a crew' },
+  { email: 'alex@example.com', description: 'No crew yet' },
+];
 export const TEST_LOGIN_PASSWORD = 'liftreel-demo';

@@ -41,8 +41,18 @@ function mapEscapeToBackButton(): void {
   );
 }
 
+/** In a browser, @gorhom/bottom-sheet expects this method on its text fields, and warns without it. */
+function addScrollableNodeGetter(): void {
+  function getScrollableNode(this: HTMLElement): HTMLElement {
+    return this;
+  }
+  Object.assign(HTMLInputElement.prototype, { getScrollableNode });
+  Object.assign(HTMLTextAreaElement.prototype, { getScrollableNode });
+}
+
 export function installPreviewWorkarounds(): void {
   aliasFocusedInputGetter();
+  addScrollableNodeGetter();
   ignoreInterruptedPlayback();
   mapEscapeToBackButton();
 }

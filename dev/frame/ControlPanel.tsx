@@ -5,7 +5,7 @@ import type { PhoneState } from '@/dev/fakes/phoneState';
 import { DeleteAssetControl } from '@/dev/frame/DeleteAssetControl';
 import { NotificationList } from '@/dev/frame/NotificationList';
 import { OptionGroup } from '@/dev/frame/OptionGroup';
-import { TEST_LOGIN_EMAILS, TEST_LOGIN_PASSWORD } from '@/dev/testLogins';
+import { TEST_LOGIN_PASSWORD, TEST_LOGINS } from '@/dev/testLogins';
 
 const NETWORK_OPTIONS = { 'Wi-Fi': 'wifi', Mobile: 'mobile', Offline: 'offline' } as const;
 const PERMISSION_OPTIONS = { Ask: 'undetermined', Granted: 'granted', Denied: 'denied' } as const;
@@ -32,13 +32,13 @@ export function ControlPanel({ controls }: { controls: DevControls }): ReactElem
     <aside className="control-panel" aria-label="Phone controls">
       <section>
         <h2>Test logins</h2>
-        <div className="action-row">
-          {TEST_LOGIN_EMAILS.map((email) => (
-            <code key={email}>{email}</code>
-          ))}
-        </div>
-        <p>
-          Password <code>{TEST_LOGIN_PASSWORD}</code>
+        {TEST_LOGINS.map(({ email, description }) => (
+          <p key={email} className="login-row">
+            <code>{email}</code> {description}
+          </p>
+        ))}
+        <p className="login-row">
+          <code>{TEST_LOGIN_PASSWORD}</code> Password for both
         </p>
       </section>
       <section>

@@ -28,6 +28,12 @@ export function PhoneFramePage(): ReactElement {
   const [controls, setControls] = useState<DevControls>();
   const { height } = useWindowDimensions();
 
+  function connectControls({ contentWindow }: HTMLIFrameElement): void {
+    if (!contentWindow) return;
+    window.devControls = contentWindow.devControls;
+    setControls(contentWindow.devControls);
+  }
+
   return (
     <main className="frame-page">
       <div className="phone" style={{ scale: String(Math.min(1, height / PHONE_OUTER_HEIGHT)) }}>
@@ -35,7 +41,7 @@ export function PhoneFramePage(): ReactElement {
           title="Liftreel"
           src={location.href}
           allow="autoplay"
-          onLoad={(event) => setControls(event.currentTarget.contentWindow?.devControls)}
+          onLoad={(event) => connectControls(event.currentTarget)}
         />
         <div className="phone-status-bar" aria-hidden>
           <span>9:41</span>

@@ -133,6 +133,11 @@
   opacity: 0.7;
 }
 
+.login-row {
+  display: flex;
+  justify-content: space-between;
+}
+
 .control-row {
   display: grid;
   grid-template-columns: 96px minmax(0, 1fr);

@@ -52,18 +52,21 @@ export function createMediaStore(cacheDirectory: string): MediaStore {
     return JSON.parse(await readFile(path.join(cacheDirectory, `${fileId}.json`), 'utf8'));
   }
 
-  async function addFile(filePath: string): Promise<MediaFile> {
+  async function addFile(filePath: string, fileName = path.basename(filePath)): Promise<MediaFile> {
     const { size, mtimeMs } = await stat(filePath);
     const id = createHash('sha1').update(`${filePath}:${size}:${mtimeMs}`).digest('hex');
     await getCachedPath({
       fileName: `${id}.json`,
-      write: async (outputPath) =>
-        writeFile(outputPath, JSON.stringify({ filePath, probe: await probeVideo(filePath) })),
+      async write(outputPath) {
+        // Posters arrive here too, and a probe would delay each one.
+        const probe = fileName.endsWith('.jpg') ? null : await probeVideo(filePath);
+        await writeFile(outputPath, JSON.stringify({ filePath, probe }));
+      },
     });
     const { probe } = await readRecord(id);
     return {
       id,
-      fileName: path.basename(filePath),
+      fileName,
       sizeBytes: size,
       modifiedAtMs: Math.floor(mtimeMs),
       durationSec: probe?.durationSec ?? 0,
@@ -81,7 +84,7 @@ export function createMediaStore(cacheDirectory: string): MediaStore {
     async addUpload(contents, attributes) {
       const filePath = path.join(cacheDirectory, `upload-${randomUUID()}`);
       await pipeline(contents, createWriteStream(filePath));
-      return { ...(await addFile(filePath)), ...attributes };
+      return { ...(await addFile(filePath, attributes.fileName)), ...attributes };
     },
     getOriginalPath: async (fileId) => (await readRecord(fileId)).filePath,
     async getPlaybackPath(fileId) {
