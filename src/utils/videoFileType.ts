@@ -20,9 +20,3 @@ export function getVideoFileExtension(fileName: string): string {
 export function getVideoContentType(fileName: string): string {
   return CONTENT_TYPES_BY_EXTENSION.get(getVideoFileExtension(fileName)) ?? DEFAULT_CONTENT_TYPE;
 }
-
-/** The photo library identifies a saved file's format by its extension. */
-export function getFileExtensionForContentType(contentType: string): string {
-  const entry = [...CONTENT_TYPES_BY_EXTENSION].find(([, type]) => type === contentType);
-  return entry?.[0] ?? DEFAULT_FILE_EXTENSION;
-}

@@ -18,13 +18,15 @@ export type ClipVideoLink = Pick<
   | 'localFilePath'
   | 'localAvailability'
   | 'thumbnailPath'
+  | 'cloudState'
 >;
 
 const SELECT_LINKS = `
   SELECT id, fingerprint, session_date AS sessionDate, recorded_at AS recordedAt,
     duration_sec AS durationSec, width, height, trim_start_sec AS trimStartSec,
     trim_end_sec AS trimEndSec, local_asset_id AS localAssetId, local_file_path AS localFilePath,
-    local_availability AS localAvailability, thumbnail_path AS thumbnailPath
+    local_availability AS localAvailability, thumbnail_path AS thumbnailPath,
+    cloud_state AS cloudState
   FROM clips`;
 
 export function findLinkByClipId(

@@ -103,7 +103,10 @@ async function checkClips(dependencies: ImportDependencies, clips: ClipVideoLink
   await dependencies.database.runTransaction(async (transaction) => {
     for (const { clip, link } of changes) {
       await updateLocalClipFields(transaction, [clip.id], link);
-      if (clip.thumbnailPath === null) await setThumbnailStale(transaction, clip.id, true);
+      // A backed-up clip takes the server's poster: decoding its asset could download it from iCloud.
+      if (clip.thumbnailPath === null && clip.cloudState !== 'backedUp') {
+        await setThumbnailStale(transaction, clip.id, true);
+      }
     }
   });
 }

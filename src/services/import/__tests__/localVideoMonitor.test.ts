@@ -117,6 +117,13 @@ describe('a clip that arrives by sync', () => {
     });
   });
 
+  it('is linked without decoding its asset when the server has a poster', async () => {
+    const { device, database, readSettledClips } = await startWithOneClip();
+    device.addAsset({ id: 'b', recordedAtMs: 1_773_514_800_000 });
+    await insertTestClip(database, { ...syncedClip, cloudState: 'backedUp' });
+    expect((await readSettledClips())[1]).toMatchObject({ localAssetId: 'b', thumbnailPath: null });
+  });
+
   it('is not missing when no asset matches', async () => {
     const { database, readSettledClips } = await startWithOneClip();
     await insertTestClip(database, syncedClip);
