@@ -18,27 +18,32 @@ export function ClipUnavailableOverlay({ reason }: { reason: UnavailableReason }
   const { t } = useTranslation('clips');
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      <Icon name={REASON_ICONS[reason]} color="onVideo" />
-      <Text
-        variant="micro"
-        color="onVideo"
-        align="center"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-      >
-        {t(`availability.${reason}`)}
-      </Text>
-    </View>
+    <>
+      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      <View style={[StyleSheet.absoluteFill, styles.label]}>
+        <Icon name={REASON_ICONS[reason]} color="onVideo" />
+        <Text
+          variant="micro"
+          color="onVideo"
+          align="center"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {t(`availability.${reason}`)}
+        </Text>
+      </View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  overlay: {
+  scrim: { backgroundColor: colors.videoScrim },
+  label: {
+    // Above the gradient of the tile's caption.
+    zIndex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingBottom: spacing.md,
-    backgroundColor: colors.videoScrim,
   },
 }));

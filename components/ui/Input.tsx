@@ -51,12 +51,9 @@ export function Input({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The field's border is the focus indicator, so the input has no outline.
   input: {
     minWidth: 0,
     padding: 0,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
