@@ -6,6 +6,9 @@ import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { motion, radii } from '@/src/theme';
 
+/** Above the center, so that cropping a portrait frame keeps the lifter's head and the bar. */
+const CROP_POSITION = { top: '30%', left: '50%' } as const;
+
 export interface ThumbnailProps {
   uri: string | null;
   /** A stable key for a signed URL, whose query string changes between requests. */
@@ -36,6 +39,7 @@ export function Thumbnail({
             source={{ uri, cacheKey }}
             recyclingKey={cacheKey ?? uri}
             contentFit="cover"
+            contentPosition={CROP_POSITION}
             transition={motion.fastMs}
             style={StyleSheet.absoluteFill}
           />
