@@ -7,8 +7,10 @@ import { RemoveCloudCopiesCard } from '@/components/backup/RemoveCloudCopiesCard
 import { StorageCard } from '@/components/backup/StorageCard';
 import { UploadQueueSection } from '@/components/backup/UploadQueueSection';
 import { Banner } from '@/components/ui/Banner';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useHasCloudData } from '@/src/hooks/backup/useHasCloudData';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useProfile } from '@/src/hooks/useProfile';
 import type { RootScreenProps } from '@/src/types/navigation';
@@ -17,10 +19,20 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
   const { t } = useTranslation('backup');
   const { backupEnabled } = useProfile();
   const [uploadConsent, setUploadConsent] = usePreference('uploadConsent');
+  const hasCloudData = useHasCloudData();
 
   return (
     <ScrollScreen header={<NavigationHeader title={t('title')} onBack={navigation.goBack} />}>
-      <StorageCard />
+      {backupEnabled || hasCloudData !== false ? (
+        <StorageCard />
+      ) : (
+        <EmptyState
+          isCompact
+          icon="cloud-upload"
+          title={t('introduction.title')}
+          message={t('introduction.message')}
+        />
+      )}
       {backupEnabled && uploadConsent !== 'granted' && (
         <Banner
           icon="phone-portrait"
@@ -33,7 +45,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
       <BackupSettingsSection footnote={t(backupEnabled ? 'footnote.on' : 'footnote.off')} />
       <UploadQueueSection />
       <FailedUploadsSection />
-      <RemoveCloudCopiesCard />
+      {hasCloudData && <RemoveCloudCopiesCard />}
     </ScrollScreen>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
+import { useHasLocalOnlyData } from '@/src/hooks/backup/useHasLocalOnlyData';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useProfile } from '@/src/hooks/useProfile';
-import { useHasLocalOnlyData } from '@/src/hooks/backup/useHasLocalOnlyData';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { i18n } from '@/src/i18n';
 import { requestConfirmation } from '@/src/store/dialogStore';

@@ -1,5 +1,5 @@
 import type { Queryable } from '@/src/db/connection';
-import { JSON_LIST, selectIds } from '@/src/db/repositories/sqlHelpers';
+import { selectIds } from '@/src/db/repositories/sqlHelpers';
 import type { BackupCounts } from '@/src/types/backup';
 
 export async function getBackupCounts(queryable: Queryable): Promise<BackupCounts> {
@@ -40,16 +40,20 @@ export function countCloudOnlyClips(queryable: Queryable): Promise<number> {
   );
 }
 
-/** Returns those of `clipIds` that lack a current thumbnail and can get one only from the cloud. */
+/**
+ * Returns those of `clipIds` whose thumbnail must come from the cloud, in the same order. That
+ * includes a relinked clip, since decoding an asset offloaded to iCloud would download all of it.
+ */
 export function filterClipIdsNeedingPoster(
   queryable: Queryable,
   clipIds: readonly string[],
 ): Promise<string[]> {
   return selectIds(
     queryable,
-    `SELECT id FROM clips
-     WHERE id IN ${JSON_LIST} AND local_availability != 'available' AND cloud_state = 'backedUp'
-       AND (thumbnail_path IS NULL OR is_thumbnail_stale = 1)`,
+    `SELECT clips.id FROM json_each(?) AS requested CROSS JOIN clips ON clips.id = requested.value
+     WHERE cloud_state = 'backedUp'
+       AND (thumbnail_path IS NULL OR (is_thumbnail_stale = 1 AND local_availability != 'available'))
+     ORDER BY requested.key`,
     [JSON.stringify(clipIds)],
   );
 }
@@ -60,6 +64,17 @@ export async function hasLocalOnlyData(queryable: Queryable): Promise<boolean> {
     `SELECT 1 FROM clips WHERE backup_state = 'local' AND local_availability = 'available'
      UNION ALL SELECT 1 FROM collections WHERE exists_on_server = 0
      UNION ALL SELECT 1 FROM tags WHERE exists_on_server = 0
+     LIMIT 1`,
+  );
+  return row !== null;
+}
+
+/** Whether the server has any part of the library, as of the last pull. */
+export async function hasCloudData(queryable: Queryable): Promise<boolean> {
+  const row = await queryable.getFirst(
+    `SELECT 1 FROM clips WHERE exists_on_server = 1
+     UNION ALL SELECT 1 FROM collections WHERE exists_on_server = 1
+     UNION ALL SELECT 1 FROM tags WHERE exists_on_server = 1 AND built_in = 0
      LIMIT 1`,
   );
   return row !== null;

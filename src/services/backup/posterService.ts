@@ -1,4 +1,4 @@
-import { chunk, compact } from 'es-toolkit';
+import { compact, difference, uniq } from 'es-toolkit';
 
 import { type ApiClient, unwrapResponse } from '@/src/api/client';
 import { NetworkError } from '@/src/api/errors';
@@ -25,7 +25,7 @@ interface PosterDependencies {
 }
 
 /** About one screen of tiles. Each batch is one request and one transaction. */
-const BATCH_SIZE = 15;
+const BATCH_SIZE = 12;
 
 /** Returns the path of the file that is no longer needed, if there is one. */
 async function adoptPoster(transaction: Transaction, poster: Poster): Promise<string | null> {
@@ -75,11 +75,22 @@ export class PosterService {
   }
 
   private async downloadMissingPosters(): Promise<void> {
+    const requestedIds: string[] = [];
+    let batch = await this.selectBatch(requestedIds);
+    while (batch.length > 0) {
+      await this.downloadBatch(batch);
+      requestedIds.push(...batch);
+      batch = await this.selectBatch(requestedIds);
+    }
+  }
+
+  /** Selects in mount order from the current subscriptions, so tiles scrolled past are skipped. */
+  private async selectBatch(excludedIds: string[]): Promise<string[]> {
     const { connectivityStore, database } = this.dependencies;
-    if (this.subscriptions.size === 0 || !connectivityStore.getState().isOnline) return;
-    const watchedIds = [...this.subscriptions].map(({ clipId }) => clipId);
-    const clipIds = await filterClipIdsNeedingPoster(database, watchedIds);
-    for (const batch of chunk(clipIds, BATCH_SIZE)) await this.downloadBatch(batch);
+    const watchedIds = uniq([...this.subscriptions].map(({ clipId }) => clipId));
+    const clipIds = difference(watchedIds, excludedIds);
+    if (clipIds.length === 0 || !connectivityStore.getState().isOnline) return [];
+    return (await filterClipIdsNeedingPoster(database, clipIds)).slice(0, BATCH_SIZE);
   }
 
   private async downloadBatch(clipIds: string[]): Promise<void> {
