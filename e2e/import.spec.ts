@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, test } from './support/fixtures';
 import { importVideos, pickVideos } from './support/importVideos';
+import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
 
 const THREE_VIDEOS = [
@@ -13,15 +14,15 @@ const THREE_VIDEOS = [
 ];
 
 function getTiles(phone: Page, name: RegExp) {
-  return phone.getByTestId('clip-tile').and(phone.getByRole('button', { name }));
+  return locateClipTiles(phone).and(phone.getByRole('button', { name }));
 }
 
 test('acceptance check 1: videos from two dates form two sessions', async ({ phone }) => {
   await importVideos(phone, THREE_VIDEOS);
 
   await expect(phone.getByRole('heading', { name: /2025/ })).toHaveCount(2);
-  await expect(getTiles(phone, /14 March 2025/)).toHaveCount(2);
-  await expect(getTiles(phone, /12 March 2025/)).toHaveCount(1);
+  await expect(getTiles(phone, /14 Mar 2025/)).toHaveCount(2);
+  await expect(getTiles(phone, /12 Mar 2025/)).toHaveCount(1);
 });
 
 test('acceptance check 2: importing a video again adds no clip', async ({ phone }) => {
