@@ -62,7 +62,12 @@ export function BatchTaggingForm({
       contentStyle={styles.content}
       footer={
         <View style={styles.buttons}>
-          <Button label={t('batch.skip')} variant="secondary" onPress={() => leaveClip(onSkip)} />
+          <Button
+            label={t('batch.skip')}
+            variant="secondary"
+            style={styles.skipButton}
+            onPress={() => leaveClip(onSkip)}
+          />
           <Button
             label={t(position === clipCount ? 'batch.saveAndFinish' : 'batch.saveAndNext')}
             style={styles.saveButton}
@@ -84,5 +89,6 @@ const styles = StyleSheet.create({
   content: { gap: spacing.md, paddingTop: 0, paddingBottom: 0 },
   preview: { flex: 1, minHeight: 180, borderRadius: radii.lg },
   buttons: { flexDirection: 'row', gap: spacing.sm },
+  skipButton: { minWidth: 100 },
   saveButton: { flex: 1 },
 });

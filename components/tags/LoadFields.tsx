@@ -64,7 +64,7 @@ export function LoadFields({ control }: { control: ClipFormControl }): ReactElem
       />
       <NumberField
         label={t('reps')}
-        unit={t('repsUnit')}
+        unit={t('repsUnit', { count: Number(reps.field.value) })}
         inputMode="numeric"
         step={1}
         min={MIN_REPS}

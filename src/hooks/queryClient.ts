@@ -49,8 +49,11 @@ export function refetchLibraryOnWrite(queryClient: QueryClient, database: Databa
   const filters = { queryKey: [LIBRARY_QUERY_KEY] };
   return database.subscribe(
     coalesceCalls(async () => {
-      // Invalidation alone would keep the result of a first fetch that began before the write.
-      await queryClient.cancelQueries(filters);
+      // Waits for the running fetches, which may have read their rows before the write.
+      await queryClient.refetchQueries(
+        { ...filters, fetchStatus: 'fetching' },
+        { cancelRefetch: false },
+      );
       await queryClient.invalidateQueries(filters);
     }),
   );

@@ -11,7 +11,10 @@ import type { ClipTag, ExerciseTag } from '@/src/types/library';
 /** Recently used tags come first; the user's training styles order the rest. */
 export function useTags(): UseQueryResult<ExerciseTag[]> {
   const { styles } = useProfile();
-  return useLibraryQuery(['tags', styles], (database) => listTags(database, styles));
+  return useLibraryQuery(['tags', styles], (database) => listTags(database, styles), {
+    // Keeps the chips in place from one clip to the next.
+    gcTime: Infinity,
+  });
 }
 
 export function useClipCountsByTag(): UseQueryResult<Record<string, number>> {

@@ -1,0 +1,25 @@
+import { QueryObserver } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+
+import { insertTestClip } from '@/src/db/__tests__/support/clipFactory';
+import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
+import { selectIds } from '@/src/db/repositories/sqlHelpers';
+import { createQueryClient, refetchLibraryOnWrite } from '@/src/hooks/queryClient';
+import { LIBRARY_QUERY_KEY } from '@/src/hooks/useLibraryQuery';
+
+test("a write during a query's first fetch reaches that query", async () => {
+  const database = await createTestDatabase();
+  const queryClient = createQueryClient({ reportError: jest.fn() });
+  refetchLibraryOnWrite(queryClient, database);
+  const queryFn = jest.fn(() => selectIds(database, 'SELECT id FROM clips'));
+  queryFn.mockImplementationOnce(async () => {
+    await insertTestClip(database, { id: 'late-clip' });
+    return [];
+  });
+  const observer = new QueryObserver(queryClient, { queryKey: [LIBRARY_QUERY_KEY], queryFn });
+
+  const unsubscribe = observer.subscribe(jest.fn());
+
+  await waitFor(() => expect(observer.getCurrentResult().data).toEqual(['late-clip']));
+  unsubscribe();
+});
