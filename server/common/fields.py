@@ -1,19 +1,8 @@
-import math
 import re
 import unicodedata
 from typing import Any
 
 from rest_framework import serializers
-
-
-class FiniteFloatField(serializers.FloatField):
-    """Rejects "NaN" and "Infinity", which pass range validators and cannot be rendered as JSON."""
-
-    def to_internal_value(self, data: Any) -> float:
-        value = super().to_internal_value(data)
-        if not math.isfinite(value):
-            self.fail("invalid")
-        return value
 
 
 class SixDigitCodeField(serializers.CharField):

@@ -38,10 +38,17 @@ def sign_up(*, email: str, password: str) -> AuthSession:
 def sign_in(*, email: str, password: str) -> AuthSession:
     SIGN_IN_LIMIT.record_attempt(email)
     user = authenticate(username=email, password=password)
-    if user is None:
-        raise ApiError(401, "invalid_credentials", "Wrong email or password.")
-    SIGN_IN_LIMIT.reset_attempts(email)
-    return start_session(user)
+    with transaction.atomic():
+        if user is None or not lock_unchanged_password(user):
+            raise ApiError(401, "invalid_credentials", "Wrong email or password.")
+        SIGN_IN_LIMIT.reset_attempts(email)
+        return start_session(user)
+
+
+def lock_unchanged_password(user: User) -> bool:
+    """Returns False if a reset or deletion, which revokes all sessions, ran during the hashing."""
+    users = User.objects.select_for_update(no_key=True)
+    return users.filter(id=user.id, password=user.password).exists()
 
 
 def start_session(user: User) -> AuthSession:

@@ -1,7 +1,9 @@
 from datetime import timedelta
 
 import pytest
+from django.contrib.auth.hashers import make_password
 
+from accounts.models import User
 from accounts.tests.factories import PASSWORD, UserFactory
 
 
@@ -33,6 +35,16 @@ def test_accepts_a_password_in_either_unicode_form(sign_up, sign_in):
     sign_up("kim@example.com", "d\u00e9velopp\u00e9-180")
 
     assert sign_in("kim@example.com", "de\u0301veloppe\u0301-180").status_code == 200
+
+
+def test_rejects_a_password_that_is_reset_during_the_check(sign_in, user, monkeypatch):
+    def authenticate_during_reset(**credentials):
+        User.objects.update(password=make_password("new-personal-record"))
+        return user
+
+    monkeypatch.setattr("accounts.services.sessions.authenticate", authenticate_during_reset)
+
+    assert sign_in().status_code == 401
 
 
 def test_ignores_an_expired_bearer_token(sign_in):
