@@ -1,3 +1,57 @@
-export function FriendDetailScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FriendFeed } from '@/components/feed/FriendFeed';
+import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
+import { FriendMenu } from '@/components/moderation/FriendMenu';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { Screen } from '@/components/ui/Screen';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
+import { useFriendships } from '@/src/hooks/feed/useFriendships';
+import type { RootScreenProps } from '@/src/types/navigation';
+
+export function FriendDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'FriendDetail'>): ReactElement {
+  const { t } = useTranslation('feed');
+  const friendships = useFriendships();
+  const friendship = friendships.data?.find(
+    ({ peerId, status }) => peerId === route.params.userId && status === 'active',
+  );
+  const goBack = (): void => navigation.goBack();
+  const header = (
+    <NavigationHeader
+      onBack={goBack}
+      trailing={friendship && <FriendMenu friendship={friendship} onFriendshipEnded={goBack} />}
+    />
+  );
+
+  if (friendship) {
+    return (
+      <Screen header={header}>
+        <FriendFeed friendship={friendship} />
+      </Screen>
+    );
+  }
+
+  return (
+    <ScrollScreen header={header}>
+      {friendships.data ? (
+        <EmptyState
+          icon="person-remove"
+          tone="neutral"
+          title={t('friend.notFound.title')}
+          message={t('friend.notFound.message')}
+        >
+          <Button label={t('goBack')} variant="secondary" onPress={goBack} />
+        </EmptyState>
+      ) : (
+        <QueryPlaceholder query={friendships} skeleton={<ListSkeleton />} />
+      )}
+    </ScrollScreen>
+  );
 }

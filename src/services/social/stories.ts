@@ -20,3 +20,12 @@ export function omitExpiredStories(stories: readonly Story[], now: Date): Story[
     clips.filter(({ sharedAt }) => differenceInHours(now, sharedAt) < STORY_LIFETIME_HOURS),
   );
 }
+
+/** The progress segments cover only the clips of the active clip's owner. */
+export function computeStorySegments(
+  clips: readonly SharedClip[],
+  activeClip: SharedClip,
+): { clipCount: number; activeIndex: number } {
+  const ownerClips = clips.filter(({ ownerId }) => ownerId === activeClip.ownerId);
+  return { clipCount: ownerClips.length, activeIndex: ownerClips.indexOf(activeClip) };
+}
