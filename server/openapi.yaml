@@ -1163,7 +1163,8 @@ paths:
   /feed:
     get:
       operationId: getFeed
-      description: Friends' shared clips and collections, newest first, 20 to a page.
+      description: Friends' shared clips and collections, newest first, up to 20 a
+        page.
       parameters:
       - in: query
         name: cursor
@@ -2157,6 +2158,9 @@ components:
     CoverPoster:
       type: object
       properties:
+        clipId:
+          type: string
+          format: uuid
         url:
           type: string
           format: uri
@@ -2164,6 +2168,7 @@ components:
           type: string
       required:
       - cacheKey
+      - clipId
       - url
     CreateReportRequest:
       type: object

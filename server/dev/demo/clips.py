@@ -1,5 +1,3 @@
-from itertools import cycle
-
 from accounts.models import User
 from backup.models import CloudCopy
 from dev.demo.lifts import DemoLift, compute_session_date
@@ -7,15 +5,16 @@ from dev.demo.videos import SampleVideo, link_cloud_copy
 from library.models import Clip, ClipTag, CloudState
 from library.selectors import get_available_tags
 
+HEAVY_WEIGHT = 150
+
 
 def create_backed_up_clips(owner: User, lifts: list[DemoLift], samples: list[SampleVideo]) -> None:
     """Inserts in bulk, bypassing the services. `owner` must be new in this transaction."""
     owner.refresh_from_db()
     tags = {tag.name: tag for tag in get_available_tags(owner.id)}
-    sample_cycles = {name: cycle(_find_samples(name, samples)) for name in tags}
     clips, copies = [], []
     for lift in lifts:
-        sample = next(sample_cycles[lift.exercise])
+        sample = _choose_sample(lift, samples)
         owner.sync_revision += 1
         clips.append(_build_clip(owner, lift, sample))
         copies.append(link_cloud_copy(sample, lift.id))
@@ -27,9 +26,11 @@ def create_backed_up_clips(owner: User, lifts: list[DemoLift], samples: list[Sam
     )
 
 
-def _find_samples(tag_name: str, samples: list[SampleVideo]) -> list[SampleVideo]:
+def _choose_sample(lift: DemoLift, samples: list[SampleVideo]) -> SampleVideo:
     # A variation such as "Pause Squat" uses the videos of its base exercise.
-    return [sample for sample in samples if tag_name.endswith(sample.exercise)]
+    candidates = [sample for sample in samples if lift.exercise.endswith(sample.exercise)]
+    # The manifest lists an exercise's video with the heaviest bar first.
+    return candidates[0 if (lift.weight or 0) >= HEAVY_WEIGHT else -1]
 
 
 def _build_clip(owner: User, lift: DemoLift, sample: SampleVideo) -> Clip:

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
-from django.db.models import Count, F, Sum
+from django.db.models import F, Sum
 
 from common.errors import ApiError
 from sharing.selectors.clips import TRIMMED_DURATION_SEC, select_shared_clip
@@ -25,7 +25,7 @@ def select_shared_collection(clips: ClipQuerySet) -> ClipQuerySet:
             owner_name=F("owner__display_name"),
         )
         .annotate(
-            clip_count=Count("*"),
+            clip_ids=ArrayAgg("id", order_by="collection_items__position"),
             total_duration_sec=Sum(TRIMMED_DURATION_SEC),
             poster_keys=ArrayAgg("cloud_copy__poster_key", order_by="collection_items__position"),
         )

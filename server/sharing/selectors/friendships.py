@@ -1,5 +1,8 @@
 from uuid import UUID
 
+from django.db.models import OuterRef, Subquery
+
+from friendships.models import FriendEdge
 from friendships.selectors import get_current_friendships
 from friendships.serializers import describe_friendship
 from sharing.selectors.clips import select_shared_clip
@@ -22,7 +25,9 @@ def get_friendships_with_latest_clip(user_id: UUID) -> list[Row]:
 
 
 def _get_latest_clip_by_owner(viewer_id: UUID) -> dict[UUID, Row]:
-    latest = get_visible_clips(viewer_id).order_by("owner_id", "-shared_at").distinct("owner_id")
-    clip_ids = list(latest.values_list("id", flat=True))
+    friend_clips = get_visible_clips(viewer_id).filter(owner_id=OuterRef("friend_id"))
+    latest_clip_id = Subquery(friend_clips.order_by("-shared_at").values("id")[:1])
+    edges = FriendEdge.objects.filter(user_id=viewer_id)
+    clip_ids = list(edges.values_list(latest_clip_id, flat=True))
     clips = get_visible_clips(viewer_id, select_shared_clip).filter(id__in=clip_ids)
     return {clip["owner_id"]: clip for clip in clips}

@@ -68,6 +68,7 @@ class SharedClipSerializer(serializers.Serializer[Any]):
 
 
 class CoverPosterSerializer(serializers.Serializer[Any]):
+    clipId = serializers.UUIDField()
     url = serializers.URLField()
     cacheKey = serializers.CharField()
 
@@ -84,7 +85,7 @@ class SharedCollectionSerializer(serializers.Serializer[Any]):
     posters = CoverPosterSerializer(many=True, help_text="Of the first three clips and the last.")
 
     def to_representation(self, collection: Row) -> dict[str, Any]:
-        *leading_keys, last_key = collection["poster_keys"]
+        *posters, last_poster = zip(collection["clip_ids"], collection["poster_keys"], strict=True)
         return {
             "id": collection["collection_id"],
             "ownerId": collection["owner_id"],
@@ -92,11 +93,11 @@ class SharedCollectionSerializer(serializers.Serializer[Any]):
             "sharedAt": collection["collection_shared_at"],
             "name": collection["name"],
             "kind": collection["kind"],
-            "clipCount": collection["clip_count"],
+            "clipCount": len(collection["clip_ids"]),
             "durationSec": collection["total_duration_sec"],
             "posters": [
-                {"url": sign_download_url(key).url, "cacheKey": key}
-                for key in [*leading_keys[: MAX_COVER_POSTERS - 1], last_key]
+                {"clipId": clip_id, "url": sign_download_url(key).url, "cacheKey": key}
+                for clip_id, key in [*posters[: MAX_COVER_POSTERS - 1], last_poster]
             ],
         }
 

@@ -46,7 +46,7 @@ class FeedPageSerializer(serializers.Serializer[Any]):
         }
         return [
             {"type": item_type, item_type: serializer_by_type[item_type].to_representation(row)}
-            for _, item_type, row in page.results
+            for item_type, row in page.results
         ]
 
 

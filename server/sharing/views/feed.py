@@ -21,7 +21,7 @@ class FeedView(APIView):
         operation_id="getFeed", parameters=[FeedQuerySerializer], responses=FeedPageSerializer
     )
     def get(self, request: Request) -> Response:
-        """Friends' shared clips and collections, newest first, 20 to a page."""
+        """Friends' shared clips and collections, newest first, up to 20 a page."""
         query = validate_input(FeedQuerySerializer, request.query_params)
         page = get_feed_page(get_request_user(request).id, **query)
         return Response(FeedPageSerializer(page).data)

@@ -12,7 +12,7 @@
 
 {% block branding %}
   <a class="brand" href="{% url 'admin:moderation_report_changelist' %}">
-    <img src="{% static 'moderation/logo.png' %}" alt="" width="36" height="36">
+    <img src="{% static 'moderation/logo.png' %}" alt="" width="48" height="48">
     Liftreel <span>Moderation</span>
   </a>
 {% endblock %}
