@@ -12,10 +12,15 @@ import Animated, {
 
 import { Icon } from '@/components/ui/Icon';
 
+export const LIKE_DURATION_MS = 900;
 const HEART_SIZE = 112;
 const KEYFRAMES = [0, 0.14, 0.26, 0.38, 0.66, 1];
 // Under reduced motion the heart still fades in and out, but does not move.
-const TIMING = { duration: 950, easing: Easing.linear, reduceMotion: ReduceMotion.Never };
+const TIMING = {
+  duration: LIKE_DURATION_MS,
+  easing: Easing.linear,
+  reduceMotion: ReduceMotion.Never,
+};
 
 /** A heart that plays once, centered on the tap at (`x`, `y`). */
 export function LikeAnimation({ x, y }: { x: number; y: number }): ReactElement {

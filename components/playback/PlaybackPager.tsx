@@ -33,6 +33,8 @@ interface PlaybackPagerProps {
   sequence?: {
     /** Loops the active clip for now, so that an open sheet keeps its subject. */
     isHeld?: boolean;
+    /** Limits the segments to part of the sequence, such as one friend's stories. */
+    segments?: { clipCount: number; activeIndex: number };
     onEnd: () => void;
   };
 }
@@ -123,6 +125,7 @@ export function PlaybackPager(props: PlaybackPagerProps): ReactElement {
           <StorySegments
             clipCount={clipCount}
             activeIndex={activeIndex}
+            {...sequence.segments}
             controller={activeController}
           />
         )}

@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { useState, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -42,6 +42,9 @@ export function Scrubber({
   const progress = usePlaybackProgress(timeline.store);
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
   const colorStyle = { backgroundColor: colors[color] };
+
+  // A gesture does not finalize when its view unmounts, which would leave playback suspended.
+  useLayoutEffect(() => () => timeline.setScrubbing(false), [timeline]);
 
   function seekToOffset(x: number): void {
     timeline.seekTo(range.startSec + clamp(x / trackWidth, 0, 1) * getRangeDuration(range));

@@ -2,8 +2,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useDebouncedCallback } from 'use-debounce';
 
-import { LikeAnimation } from '@/components/playback/LikeAnimation';
+import { LIKE_DURATION_MS, LikeAnimation } from '@/components/playback/LikeAnimation';
 import { PauseIndicator } from '@/components/playback/PauseIndicator';
 import { playImpactHaptic } from '@/components/ui/haptics';
 import type { StepDirection } from '@/src/types/playback';
@@ -29,13 +30,20 @@ export function TapSurface({
 }: TapSurfaceProps): ReactElement {
   const { t } = useTranslation('player');
   const window = useWindowDimensions();
-  const [lastLike, setLastLike] = useState({ count: 0, x: 0, y: 0 });
+  const [heart, setHeart] = useState<{ id: number; x: number; y: number } | null>(null);
+  const scheduleHeartRemoval = useDebouncedCallback(() => setHeart(null), LIKE_DURATION_MS);
 
   function likeAt(x: number, y: number): void {
     if (!onLike) return;
-    setLastLike(({ count }) => ({ count: count + 1, x, y }));
+    setHeart({ id: (heart?.id ?? 0) + 1, x, y });
+    scheduleHeartRemoval();
     playImpactHaptic();
     onLike();
+  }
+
+  function handleSingleTap(): void {
+    // A tap while the heart is showing is the tail of a burst of likes, not a pause.
+    if (!heart) onTogglePause();
   }
 
   function handleAccessibilityAction({
@@ -55,7 +63,7 @@ export function TapSurface({
   const singleTap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
-    .onStart(onTogglePause);
+    .onStart(handleSingleTap);
 
   return (
     <GestureDetector gesture={Gesture.Exclusive(doubleTap, singleTap)}>
@@ -74,7 +82,7 @@ export function TapSurface({
       >
         {children}
         {isPaused && <PauseIndicator />}
-        {lastLike.count > 0 && <LikeAnimation key={lastLike.count} x={lastLike.x} y={lastLike.y} />}
+        {heart && <LikeAnimation key={heart.id} x={heart.x} y={heart.y} />}
       </View>
     </GestureDetector>
   );

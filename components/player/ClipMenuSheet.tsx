@@ -27,7 +27,7 @@ export function ClipMenuSheet({
   onClose,
   onClipRemoved,
 }: ClipMenuSheetProps): ReactElement {
-  const { t } = useTranslation(['player', 'backup']);
+  const { t } = useTranslation('player');
   const navigation = useNavigation();
   const units = useUnits();
   const { setLiked } = useClipFlags();
@@ -55,7 +55,7 @@ export function ClipMenuSheet({
       onPress: () => navigation.navigate('Comparison', { clipId: clip.id }),
     },
     canSave && {
-      label: t('backup:save.action'),
+      label: t('menu.saveToPhotos'),
       description: t('menu.saveToPhotosDescription'),
       icon: 'download',
       isDisabled: isSaving,

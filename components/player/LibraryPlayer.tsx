@@ -52,14 +52,18 @@ export function LibraryPlayer({
     const clip = getClip(index);
     if (!clip) return null;
     const baselineClip = collection?.kind === 'transformation' ? getClip(0) : undefined;
+    const openSheet = (name: PlayerSheetName): void => setSheet({ name, clipId: clip.id });
     return {
       clip: toPlayableClip(clip),
       caption: (
-        <PlayerCaption clip={clip} baselineClip={baselineClip} hasDate={Boolean(collection)} />
+        <PlayerCaption
+          clip={clip}
+          baselineClip={baselineClip}
+          hasDate={Boolean(collection)}
+          onEditDetails={() => openSheet('details')}
+        />
       ),
-      sideBar: (
-        <PlayerSideBar clip={clip} onOpenSheet={(name) => setSheet({ name, clipId: clip.id })} />
-      ),
+      sideBar: <PlayerSideBar clip={clip} onOpenSheet={openSheet} />,
       onLike: () => setLiked(clip, true),
     };
   }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ClipCaption } from '@/components/playback/ClipCaption';
 import { LoadChangeSummary } from '@/components/playback/LoadChangeSummary';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { ClipSharingStatus } from '@/components/sharing/ClipSharingStatus';
+import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { useCloudThumbnail } from '@/src/hooks/backup/useCloudThumbnail';
 import { useUnits } from '@/src/hooks/useProfile';
@@ -20,9 +21,15 @@ interface PlayerCaptionProps {
   hasDate: boolean;
   /** The first clip of a transformation, from which the change is measured. */
   baselineClip?: Clip;
+  onEditDetails: () => void;
 }
 
-export function PlayerCaption({ clip, hasDate, baselineClip }: PlayerCaptionProps): ReactElement {
+export function PlayerCaption({
+  clip,
+  hasDate,
+  baselineClip,
+  onEditDetails,
+}: PlayerCaptionProps): ReactElement {
   const { t } = useTranslation('player');
   const units = useUnits();
   // A caption is mounted for exactly the pages that show a poster.
@@ -43,8 +50,20 @@ export function PlayerCaption({ clip, hasDate, baselineClip }: PlayerCaptionProp
         detail={hasDate ? formatSessionDate(clip.sessionDate) : clip.note}
         accessory={clip.liked && likedIndicator}
       />
+      {clip.tags.length === 0 && !hasDate && (
+        <Chip
+          variant="add"
+          label={t('tagPrompt')}
+          onPress={onEditDetails}
+          style={styles.tagPrompt}
+        />
+      )}
       {baselineClip?.id === clip.id && <OverlayText variant="row">{t('baseline')}</OverlayText>}
       {baselineClip && <LoadChangeSummary from={baselineClip} to={clip} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tagPrompt: { alignSelf: 'flex-start' },
+});

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { locateClipTiles } from './library';
+
 export interface VideoState {
   currentTime: number;
   playbackRate: number;
@@ -11,10 +13,7 @@ export interface VideoState {
 export function getVisibleVideos(phone: Page): Promise<VideoState[]> {
   return phone.locator('video').evaluateAll((videos: HTMLVideoElement[]) =>
     videos
-      .filter((video) => {
-        const { top, height } = video.getBoundingClientRect();
-        return height > 0 && top + height / 2 > 0 && top + height / 2 < window.innerHeight;
-      })
+      .filter((video) => !video.closest('[aria-hidden="true"]'))
       .map(({ currentTime, playbackRate, paused, muted }) => ({
         currentTime,
         playbackRate,
@@ -41,7 +40,7 @@ export async function expectPlaying(phone: Page, videoCount = 1): Promise<void> 
 
 /** Opens the Player from the tile at `tileIndex` of the visible grid. */
 export async function openClip(phone: Page, tileIndex = 0): Promise<void> {
-  await phone.getByTestId('clip-tile').and(phone.getByRole('button')).nth(tileIndex).click();
+  await locateClipTiles(phone).nth(tileIndex).click();
   await expect(phone.getByRole('switch', { name: 'Favorite' })).toBeVisible();
 }
 

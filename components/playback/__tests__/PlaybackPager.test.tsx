@@ -16,9 +16,6 @@ import {
   flushPromises,
 } from '@/src/services/playback/__tests__/support/playbackFixtures';
 
-jest.mock('expo-video', () =>
-  jest.requireActual('@/src/services/playback/__tests__/support/fakeExpoVideo'),
-);
 jest.mock('@react-navigation/native', () => ({ useIsFocused: jest.fn() }));
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 

@@ -1,4 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import { unwrapResponse, type ApiClient } from '@/src/api/client';
 
@@ -11,17 +11,18 @@ export interface PlayUrl {
   expiresAtMs: number;
 }
 
+/** `revision` separates the URLs of different videos of one clip. */
 export interface PlayUrlCache {
-  getUrl(clipId: string): Promise<PlayUrl>;
-  refreshUrl(clipId: string): Promise<PlayUrl>;
+  getUrl(clipId: string, revision?: string): Promise<PlayUrl>;
+  refreshUrl(clipId: string, revision?: string): Promise<PlayUrl>;
 }
 
 export function isExpired(expiresAtMs: number): boolean {
   return Date.now() >= expiresAtMs - EXPIRY_MARGIN_MS;
 }
 
-function getQueryKey(clipId: string): string[] {
-  return ['playUrl', clipId];
+function getQueryKey(clipId: string, revision?: string): QueryKey {
+  return ['playUrl', clipId, revision];
 }
 
 /** Reuses a signed URL until it expires, because the native video cache is keyed by the whole URL. */
@@ -33,9 +34,9 @@ export function createPlayUrlCache(api: ApiClient, queryClient: QueryClient): Pl
     return { url, expiresAtMs: Date.parse(expiresAt) };
   }
 
-  function refreshUrl(clipId: string): Promise<PlayUrl> {
+  function refreshUrl(clipId: string, revision?: string): Promise<PlayUrl> {
     return queryClient.fetchQuery({
-      queryKey: getQueryKey(clipId),
+      queryKey: getQueryKey(clipId, revision),
       queryFn: () => fetchPlayUrl(clipId),
       staleTime: 0,
       gcTime: URL_LIFETIME_MS,
@@ -44,9 +45,11 @@ export function createPlayUrlCache(api: ApiClient, queryClient: QueryClient): Pl
     });
   }
 
-  async function getUrl(clipId: string): Promise<PlayUrl> {
-    const cachedUrl = queryClient.getQueryData<PlayUrl>(getQueryKey(clipId));
-    return cachedUrl && !isExpired(cachedUrl.expiresAtMs) ? cachedUrl : refreshUrl(clipId);
+  async function getUrl(clipId: string, revision?: string): Promise<PlayUrl> {
+    const cachedUrl = queryClient.getQueryData<PlayUrl>(getQueryKey(clipId, revision));
+    return cachedUrl && !isExpired(cachedUrl.expiresAtMs)
+      ? cachedUrl
+      : refreshUrl(clipId, revision);
   }
 
   return { getUrl, refreshUrl };

@@ -12,7 +12,9 @@ import type { SourceResolver } from '@/src/services/playback/sourceResolver';
 import type { PlayableClip } from '@/src/types/playback';
 import { clampToRange, getAdjacentFrameTime, getPlaybackRange } from '@/src/utils/playback';
 
-export const TIME_UPDATE_INTERVAL_SEC = 0.05;
+const TIME_UPDATE_INTERVAL_SEC = 0.033;
+/** A native player at the very end of its file ignores `play()`, so seeks stop short of it. */
+const END_MARGIN_SEC = 0.05;
 /** Android's default of about 125 MB a player exhausts the heap with three players. */
 const MAX_BUFFER_BYTES = 24 * 1024 * 1024;
 /** A reloaded stream that plays this far has recovered from its error. */
@@ -51,6 +53,7 @@ export function createPlaybackController(
   const settings = { isPlaying: false, isLooping: true, isScrubbing: false, rate: 1 };
   let currentClip: PlayableClip | null = null;
   let loadPositionSec = 0;
+  let isEmittingTime = false;
 
   const loader = createSourceLoader({
     ...dependencies,
@@ -77,15 +80,19 @@ export function createPlaybackController(
   function applySettings(): void {
     if (shouldPlay()) player.play();
     else player.pause();
-    const intervalSec = shouldPlay() ? TIME_UPDATE_INTERVAL_SEC : 0;
-    if (player.timeUpdateEventInterval !== intervalSec)
-      player.timeUpdateEventInterval = intervalSec;
+    if (shouldPlay() === isEmittingTime) return;
+    isEmittingTime = shouldPlay();
+    player.timeUpdateEventInterval = isEmittingTime ? TIME_UPDATE_INTERVAL_SEC : 0;
+  }
+
+  function getMaximumSeekTime(): number {
+    return player.duration > 0 ? player.duration - END_MARGIN_SEC : Infinity;
   }
 
   function seekTo(timeSec: number): void {
     const { range, isLoaded } = store.getState();
     const positionSec = clampToRange(timeSec, range);
-    if (isLoaded) player.currentTime = positionSec;
+    if (isLoaded) player.currentTime = Math.min(positionSec, getMaximumSeekTime());
     store.setState({ positionSec, hasEnded: false });
     applySettings();
   }
@@ -136,10 +143,11 @@ export function createPlaybackController(
 
   function setPlaying(isPlaying: boolean): void {
     if (isPlaying === settings.isPlaying) return;
-    const { range, hasEnded, isBuffering } = store.getState();
+    const { range, positionSec, hasEnded, isBuffering } = store.getState();
     const wasAdvancing = shouldPlay() && !isBuffering;
     settings.isPlaying = isPlaying;
     if (isPlaying && hasEnded) seekTo(range.startSec);
+    else if (isPlaying && positionSec > getMaximumSeekTime()) seekTo(positionSec);
     if (isPlaying && currentClip && loader.hasExpiredSource()) loader.load(currentClip);
     applySettings();
     // Frame stepping starts from the paused frame, which is later than the last time update.

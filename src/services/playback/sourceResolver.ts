@@ -23,9 +23,11 @@ export type SourceKind = PlaybackSource['kind'];
 
 export type SourceResolution = PlaybackSource | { kind: 'unavailable'; reason: UnavailableReason };
 
+type ClipReference = Pick<PlayableClip, 'id' | 'origin' | 'poster'>;
+
 /** Returns the best source that remains after `failedKinds`, which has one entry per failed attempt. */
 export type SourceResolver = (
-  clip: Pick<PlayableClip, 'id' | 'origin'>,
+  clip: ClipReference,
   failedKinds: readonly SourceKind[],
 ) => Promise<SourceResolution>;
 
@@ -84,18 +86,20 @@ export function createSourceResolver({
   }
 
   async function resolveStreamSource(
-    clipId: string,
+    { id, origin, poster }: ClipReference,
     failedKinds: readonly SourceKind[],
   ): Promise<SourceResolution> {
     if (!isOnline()) return toUnavailable('offline');
     const failureCount = failedKinds.filter((kind) => kind === 'stream').length;
     if (failureCount >= MAX_STREAM_ATTEMPTS) return toUnavailable('playbackError');
 
+    // A friend's rendition and poster are both replaced when the owner changes the trim.
+    const revision = origin.kind === 'friend' ? poster?.cacheKey : undefined;
     try {
       // Player errors carry no HTTP status, so any of them may be an expired signature.
       const playUrl = await (failureCount === 0
-        ? playUrls.getUrl(clipId)
-        : playUrls.refreshUrl(clipId));
+        ? playUrls.getUrl(id, revision)
+        : playUrls.refreshUrl(id, revision));
       return { kind: 'stream', uri: playUrl.url, expiresAtMs: playUrl.expiresAtMs };
     } catch (error) {
       if (error instanceof ApiError)
@@ -106,11 +110,12 @@ export function createSourceResolver({
     }
   }
 
-  return async ({ id, origin }, failedKinds) => {
+  return async (clip, failedKinds) => {
+    const { origin } = clip;
     if (origin.kind === 'library') {
       const localSource = await resolveLocalSource(origin, failedKinds);
       if (localSource.kind !== 'unavailable' || !origin.isBackedUp) return localSource;
     }
-    return resolveStreamSource(id, failedKinds);
+    return resolveStreamSource(clip, failedKinds);
   };
 }

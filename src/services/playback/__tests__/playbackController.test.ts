@@ -32,6 +32,12 @@ it('pauses for the duration of a scrub', async () => {
   expect(player.playing).toBe(true);
 });
 
+it('stops a seek short of the end of the file', async () => {
+  const { controller, player } = await loadTestController();
+  controller.seekTo(20);
+  expect(player.currentTime).toBe(19.95);
+});
+
 it('stops at the end when looping is off', async () => {
   const { controller, player } = await loadTestController();
   controller.setLooping(false);

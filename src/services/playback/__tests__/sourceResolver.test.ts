@@ -1,14 +1,20 @@
 import { NetworkError } from '@/src/api/errors';
 import { VideoUnavailableError } from '@/src/device/errors';
 
-import { buildOrigin, CLOUD_ORIGIN, createTestResolver, HOUR_MS } from './support/playbackFixtures';
+import {
+  buildOrigin,
+  buildPlayableClip,
+  CLOUD_ORIGIN,
+  createTestResolver,
+  HOUR_MS,
+} from './support/playbackFixtures';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 
-const localClip = { id: 'clip', origin: buildOrigin() };
-const backedUpClip = { id: 'clip', origin: buildOrigin({ isBackedUp: true }) };
-const cloudClip = { id: 'clip', origin: CLOUD_ORIGIN };
-const friendClip = { id: 'clip', origin: { kind: 'friend' as const } };
+const localClip = buildPlayableClip();
+const backedUpClip = buildPlayableClip({ origin: buildOrigin({ isBackedUp: true }) });
+const cloudClip = buildPlayableClip({ origin: CLOUD_ORIGIN });
+const friendClip = buildPlayableClip({ origin: { kind: 'friend' } });
 
 describe('a clip with a local video', () => {
   it('plays the local video even when it is backed up', async () => {
@@ -65,7 +71,7 @@ describe('a clip whose asset does not resolve', () => {
   it('is on another device when it was synchronized without its video', async () => {
     const { resolveSource } = createTestResolver();
     const origin = { ...CLOUD_ORIGIN, isBackedUp: false };
-    expect(await resolveSource({ id: 'clip', origin }, [])).toMatchObject({
+    expect(await resolveSource(buildPlayableClip({ origin }), [])).toMatchObject({
       reason: 'otherDevice',
     });
   });
@@ -84,6 +90,14 @@ describe('a streamed clip', () => {
     jest.advanceTimersByTime(HOUR_MS / 2);
     expect(await resolveSource(cloudClip, [])).toMatchObject({
       uri: 'https://store.test/clip?signature=1',
+    });
+  });
+
+  it("gets a new URL when a friend's clip is cut again", async () => {
+    const { resolveSource } = createTestResolver();
+    await resolveSource({ ...friendClip, poster: { cacheKey: 'whole' } }, []);
+    expect(await resolveSource({ ...friendClip, poster: { cacheKey: 'cut' } }, [])).toMatchObject({
+      uri: 'https://store.test/clip?signature=2',
     });
   });
 

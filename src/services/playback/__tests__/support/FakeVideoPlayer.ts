@@ -11,6 +11,7 @@ export class FakeVideoPlayer {
   playing = false;
   muted = false;
   currentTime = 0;
+  duration = 20;
   timeUpdateEventInterval = 0;
   audioMixingMode = 'doNotMix';
   videoTrack: { frameRate: number } | null = null;
