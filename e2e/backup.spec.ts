@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { noop } from 'es-toolkit';
 
 import {
   backUpVideo,
@@ -13,6 +14,8 @@ import { locateClipTiles, pressButton } from './support/library';
 import { openTab } from './support/navigation';
 import { chooseMenuAction, expectPlaying, openClip } from './support/player';
 import { API_URL } from './support/stackConfig';
+
+const ORIGINAL_URL_PATTERN = /\/original\.\w+\?/;
 
 function waitForRendition(phone: Page) {
   return phone.waitForResponse(/\/rendition\.mp4\?/);
@@ -62,6 +65,25 @@ test('acceptance check 11: a backup fails after 3 retries, and the retry button 
   await phone.getByRole('button', { name: /^Retry/ }).click();
   await pressButton(phone, 'Back');
   await openTab(phone, 'Library');
+  await expectBackedUpTile(phone);
+});
+
+test('an upload stops on mobile data and finishes on Wi-Fi after a restart', async ({ phone }) => {
+  await turnBackupOn(phone);
+  // The handler never answers, which keeps the upload in flight.
+  await phone.route(ORIGINAL_URL_PATTERN, noop);
+  const uploadStarted = phone.waitForRequest(ORIGINAL_URL_PATTERN, { timeout: 60_000 });
+  await importVideos(phone, [{ recordedAt: '2026-03-14T18:00' }]);
+  await uploadStarted;
+
+  await setPhoneState(phone, { network: 'mobile' });
+  await openTab(phone, 'Settings');
+  await expect(phone.getByText('Waiting for Wi-Fi')).toBeVisible();
+
+  await phone.reload();
+  await phone.unrouteAll();
+  await openTab(phone, 'Library');
+  await setPhoneState(phone, { network: 'wifi' });
   await expectBackedUpTile(phone);
 });
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { BackupSettingsSection } from '@/components/backup/BackupSettingsSection';
 import { FailedUploadsSection } from '@/components/backup/FailedUploadsSection';
@@ -26,12 +27,14 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
       {backupEnabled || hasCloudData !== false ? (
         <StorageCard />
       ) : (
-        <EmptyState
-          isCompact
-          icon="cloud-upload"
-          title={t('introduction.title')}
-          message={t('introduction.message')}
-        />
+        <View>
+          <EmptyState
+            isCompact
+            icon="cloud-upload"
+            title={t('introduction.title')}
+            message={t('introduction.message')}
+          />
+        </View>
       )}
       {backupEnabled && uploadConsent !== 'granted' && (
         <Banner

@@ -1,25 +1,17 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { renderScreen } from '@/app/__tests__/support/renderScreen';
 import { BackupScreen } from '@/app/settings/BackupScreen';
 import { UploadConsentHost } from '@/components/backup/UploadConsentHost';
-import { DialogHost } from '@/components/ui/DialogHost';
-import { createQueryClient, refetchLibraryOnWrite } from '@/src/hooks/queryClient';
-import { ServicesContext } from '@/src/hooks/useServices';
 import type { AccountServices } from '@/src/services/account/accountServices';
 import {
   advanceSeconds,
   createBackupFixture,
 } from '@/src/services/backup/__tests__/support/backupFixture';
 import { FakeBackupServer } from '@/src/services/backup/__tests__/support/FakeBackupServer';
-import { dialogStore } from '@/src/store/dialogStore';
 import type { RootScreenProps } from '@/src/types/navigation';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-  dialogStore.setState({ requests: [] });
-});
+beforeEach(() => jest.useFakeTimers());
 
 async function flushUpdates() {
   // A query that depends on another one starts only after a render.
@@ -27,26 +19,21 @@ async function flushUpdates() {
   await act(() => advanceSeconds(1));
 }
 
-async function pressControl(role: 'button' | 'switch', name: string | RegExp) {
+async function pressAndFlush(role: 'button' | 'switch', name: string | RegExp) {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!);
   await flushUpdates();
 }
 
-async function renderScreen(services: AccountServices) {
-  const queryClient = createQueryClient(services.crashReporter);
-  refetchLibraryOnWrite(queryClient, services.database);
+async function renderBackupScreen(services: AccountServices) {
   services.uploadQueue.start();
-  const props = { navigation: { goBack: jest.fn() } } as unknown as RootScreenProps<'Backup'>;
-  render(
-    <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
-        <NavigationContainer>
-          <BackupScreen {...props} />
-          <UploadConsentHost />
-          <DialogHost />
-        </NavigationContainer>
-      </QueryClientProvider>
-    </ServicesContext>,
+  await renderScreen(
+    (props: RootScreenProps<'Backup'>) => (
+      <>
+        <BackupScreen {...props} />
+        <UploadConsentHost />
+      </>
+    ),
+    services,
   );
   await flushUpdates();
 }
@@ -55,7 +42,7 @@ test('storage used follows a finished upload', async () => {
   const { services, addClip } = await createBackupFixture();
   await addClip();
 
-  await renderScreen(services);
+  await renderBackupScreen(services);
 
   expect(screen.getByText('48 MB')).toBeOnTheScreen();
 });
@@ -65,7 +52,7 @@ test('the queue says that it waits for Wi-Fi on mobile data', async () => {
   device.controls.setState({ network: 'mobile' });
   await addClip();
 
-  await renderScreen(services);
+  await renderBackupScreen(services);
 
   expect(screen.getByText('Waiting for Wi-Fi')).toBeOnTheScreen();
 });
@@ -73,19 +60,19 @@ test('the queue says that it waits for Wi-Fi on mobile data', async () => {
 test('a failed clip shows its reason until a retry succeeds', async () => {
   const { services, addClip } = await createBackupFixture();
   await addClip({ backupState: 'failed', backupFailureCode: 'storage_unreachable' });
-  await renderScreen(services);
+  await renderBackupScreen(services);
   expect(screen.getByText('Cloud storage couldn’t be reached.')).toBeOnTheScreen();
 
-  await pressControl('button', /^Retry/);
+  await pressAndFlush('button', /^Retry/);
 
   expect(screen.getByText('Up to date')).toBeOnTheScreen();
 });
 
 test('turning backup on offers to verify an unverified address', async () => {
   const server = new FakeBackupServer({ backupEnabled: false, emailVerified: false });
-  await renderScreen((await createBackupFixture(server)).services);
+  await renderBackupScreen((await createBackupFixture(server)).services);
 
-  await pressControl('switch', 'Cloud backup');
+  await pressAndFlush('switch', 'Cloud backup');
 
   expect(screen.getByRole('button', { name: 'Verify email' })).toBeOnTheScreen();
 });
@@ -99,9 +86,9 @@ test.each([
     const { services, store, addClip } = await createBackupFixture();
     services.preferencesStore.setState({ uploadConsent: 'undecided' });
     await addClip();
-    await renderScreen(services);
+    await renderBackupScreen(services);
 
-    await pressControl('button', answer);
+    await pressAndFlush('button', answer);
 
     expect(store.uploads).toHaveLength(expectedUploadCount);
   },
@@ -112,9 +99,9 @@ test('removing cloud copies first states the cloud-only and shared counts', asyn
   await addClip();
   server.addBackedUpClip();
   server.addBackedUpClip({ shared: true });
-  await renderScreen(services);
+  await renderBackupScreen(services);
 
-  await pressControl('button', 'Remove cloud copies');
+  await pressAndFlush('button', 'Remove cloud copies');
 
   expect(
     screen.getByText(/^2 clips exist only in the cloud.*1 clip will stop being shared\.$/),
@@ -125,13 +112,22 @@ test('removing cloud copies first states the cloud-only and shared counts', asyn
 test('confirmed removal turns backup off and keeps the local clip', async () => {
   const { server, services, addClip, getClip } = await createBackupFixture();
   const clipId = await addClip();
-  await renderScreen(services);
+  await renderBackupScreen(services);
 
-  await pressControl('button', 'Remove cloud copies');
+  await pressAndFlush('button', 'Remove cloud copies');
   fireEvent.changeText(screen.getByLabelText('Type REMOVE to confirm'), 'remove');
-  await pressControl('button', 'Remove cloud copies');
+  await pressAndFlush('button', 'Remove cloud copies');
 
   expect(screen.getByRole('switch', { name: 'Cloud backup' })).not.toBeChecked();
   expect((await getClip(clipId))?.backupState).toBe('local');
   expect(server.clips.size).toBe(0);
+});
+
+test('with nothing in the cloud, there is no removal to offer', async () => {
+  const server = new FakeBackupServer({ backupEnabled: false });
+
+  await renderBackupScreen((await createBackupFixture(server)).services);
+
+  expect(screen.getByText('Never lose a lift')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Remove cloud copies' })).toBeNull();
 });
