@@ -123,6 +123,8 @@ class Clip(SyncedModel):
             models.Index(
                 fields=["owner", "-shared_at", "-id"],
                 condition=Q(shared_at__isnull=False),
+                # Lets the feed page by an index-only scan.
+                include=["is_shared_directly"],
                 name="clip_owner_shared_at",
             ),
         )

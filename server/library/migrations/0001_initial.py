@@ -279,6 +279,7 @@ class Migration(migrations.Migration):
             index=models.Index(
                 condition=models.Q(("shared_at__isnull", False)),
                 fields=["owner", "-shared_at", "-id"],
+                include=("is_shared_directly",),
                 name="clip_owner_shared_at",
             ),
         ),
