@@ -8,6 +8,7 @@ import type { CloudState } from '@/src/types/library';
 
 import { transferVideo } from './transferVideo';
 import type { UploadDependencies } from './uploadDependencies';
+import { TransferError } from './uploadErrors';
 
 type TransferOptions = Omit<UploadRequest, 'url' | 'headers'>;
 
@@ -53,6 +54,8 @@ export async function uploadClip(
   const cloudState = job.wasStarted ? await confirmEarlierUpload(api, clip.id) : clip.cloudState;
   if (isUploaded(cloudState)) return cloudState;
 
+  // Staging can download the video from iCloud, which must not start after Wi-Fi was lost.
+  if (options.signal.aborted) throw new TransferError('Upload was aborted before staging');
   const localVideo = getLocalVideo(clip);
   if (!localVideo) throw new VideoUnavailableError(`Clip id=${clip.id} has no local video`);
   const video = await device.fileTransfer.stageVideo(localVideo);

@@ -31,6 +31,21 @@ test.each(['mobile', 'offline'] as const)(
   },
 );
 
+test('leaving Wi-Fi while the metadata is sent stages no video', async () => {
+  const { device, services, addClip } = await createBackupFixture();
+  const { publishClips } = services.sync;
+  jest.spyOn(services.sync, 'publishClips').mockImplementation((clipIds) => {
+    device.controls.setState({ network: 'mobile' });
+    return publishClips(clipIds);
+  });
+  await addClip();
+
+  services.uploadQueue.start();
+  await advanceSeconds(1);
+
+  expect(device.fileTransfer.stageVideo).not.toHaveBeenCalled();
+});
+
 test('a connection that a suspension broke uses no attempt', async () => {
   const { services, store, getAttemptCount } = await startHangingUpload();
 
