@@ -7,6 +7,7 @@ import { FormHeading } from '@/components/auth/FormHeading';
 import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
@@ -66,7 +67,7 @@ export function EmailVerificationScreen({
           <ResendCodeButton sendCode={sendCode} />
         </>
       ) : (
-        <FormHeading
+        <EmptyState
           icon="shield-checkmark"
           title={t('verification.title')}
           message={t('verification.message', { email })}

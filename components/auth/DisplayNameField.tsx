@@ -47,5 +47,5 @@ export function DisplayNameField({ control, ...inputProps }: DisplayNameFieldPro
 
 const styles = StyleSheet.create({
   field: { gap: spacing.md },
-  avatar: { alignItems: 'center' },
+  avatar: { alignItems: 'center', marginTop: spacing.sm },
 });

@@ -57,7 +57,8 @@ const useStyles = createStyles(({ colors }) => ({
   artwork: { alignSelf: 'center', aspectRatio: 3 / 4, marginBottom: spacing.md },
   card: {
     position: 'absolute',
-    width: '100%',
+    left: '7%',
+    width: '86%',
     height: '100%',
     overflow: 'hidden',
     borderRadius: radii.lg,
@@ -65,15 +66,15 @@ const useStyles = createStyles(({ colors }) => ({
   },
   leftCard: {
     opacity: 0.8,
-    transform: [{ translateX: '-52%' }, { rotate: '-8deg' }, { scale: 0.76 }],
+    transform: [{ translateX: '-66%' }, { rotate: '-8deg' }, { scale: 0.74 }],
   },
   rightCard: {
     opacity: 0.8,
-    transform: [{ translateX: '52%' }, { rotate: '8deg' }, { scale: 0.76 }],
+    transform: [{ translateX: '66%' }, { rotate: '8deg' }, { scale: 0.74 }],
   },
-  centerCard: { left: '7%', width: '86%', boxShadow: shadows.floating },
+  centerCard: { boxShadow: shadows.floating },
   image: { flex: 1 },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   brand: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  logo: { width: 42, height: 42 },
+  logo: { width: 52, height: 52 },
 }));

@@ -21,5 +21,5 @@ export function ReminderPreview(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  logo: { width: 40, height: 40 },
+  logo: { width: 48, height: 48 },
 });
