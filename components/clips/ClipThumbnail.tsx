@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 
 import { Thumbnail, type ThumbnailProps } from '@/components/clips/Thumbnail';
 import { useCloudThumbnail } from '@/src/hooks/backup/useCloudThumbnail';
@@ -13,6 +13,10 @@ interface ClipThumbnailProps extends Omit<ThumbnailProps, 'uri' | 'cacheKey'> {
 export function ClipThumbnail({ clip, ...thumbnailProps }: ClipThumbnailProps): ReactElement {
   const { fileStorage } = useAppServices().device;
   useCloudThumbnail(clip);
-  const uri = clip.thumbnailPath === null ? null : fileStorage.getUri(clip.thumbnailPath);
+  const { thumbnailPath } = clip;
+  const uri = useMemo(
+    () => (thumbnailPath === null ? null : fileStorage.getUri(thumbnailPath)),
+    [fileStorage, thumbnailPath],
+  );
   return <Thumbnail {...thumbnailProps} uri={uri} />;
 }
