@@ -7,6 +7,7 @@ import { Switch } from '@/components/ui/Switch';
 import { TextButton } from '@/components/ui/TextButton';
 import { useFriendCount } from '@/src/hooks/feed/useFriendships';
 import { useCollectionSharing } from '@/src/hooks/sharing/useCollectionSharing';
+import { selectCurrentUpload } from '@/src/services/sharing/sharingRules';
 import type { Collection } from '@/src/types/library';
 
 import { CollectionShareProgress } from './CollectionShareProgress';

@@ -10,6 +10,7 @@ import type { ReportTarget } from '@/src/hooks/moderation/useSendReport';
 import { useActiveIndex } from '@/src/hooks/playback/useActiveIndex';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { getOwner } from '@/src/services/social/feedItems';
+import { computeStorySegments } from '@/src/services/social/stories';
 import { toPlayableClip } from '@/src/services/social/toPlayableClip';
 import type { SharedClip, SharedCollection } from '@/src/services/social/types';
 
