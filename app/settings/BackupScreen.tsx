@@ -36,7 +36,7 @@ export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactEl
           />
         </View>
       )}
-      {backupEnabled && uploadConsent !== 'granted' && (
+      {backupEnabled && uploadConsent === 'declined' && (
         <Banner
           icon="phone-portrait"
           tone="gold"

@@ -40,7 +40,8 @@ export function useBackupStatus(): BackupStatus | null {
     if (failedCount > 0) return 'failed';
     if (processingCount > 0) return 'processing';
     if (!backupEnabled) return 'off';
-    return uploadConsent === 'granted' ? 'upToDate' : 'offOnThisDevice';
+    // An undecided device has nothing to send: it is asked as soon as it does.
+    return uploadConsent === 'declined' ? 'offOnThisDevice' : 'upToDate';
   }
 
   if (!counts) return null;
