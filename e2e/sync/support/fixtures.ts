@@ -1,7 +1,7 @@
 import { test as base } from '@playwright/test';
 
-import { createUser, type TestUser } from '../../support/users';
 import { SyncClient, syncInOrder } from './SyncClient';
+import { createUser, type TestUser } from '../../support/users';
 
 interface Fixtures {
   backupEnabled: boolean;

@@ -23,7 +23,8 @@ class FakeWebSocket {
 }
 
 const getSocket = () => sockets.at(-1)!;
-const receiveMessage = (message: object) => getSocket().onmessage?.({ data: JSON.stringify(message) });
+const receiveMessage = (message: object) =>
+  getSocket().onmessage?.({ data: JSON.stringify(message) });
 
 function acceptConnection(serverTime = NOW) {
   getSocket().onopen?.();

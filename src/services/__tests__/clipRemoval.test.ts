@@ -9,7 +9,10 @@ async function createDependencies() {
     { id: 'copied', thumbnailPath: 'copied.jpg', localFilePath: 'copied.mp4' },
     { id: 'kept', thumbnailPath: 'kept.jpg' },
   ]);
-  const device = { fileStorage: { deleteFile: jest.fn() }, crashReporter: { reportError: jest.fn() } };
+  const device = {
+    fileStorage: { deleteFile: jest.fn() },
+    crashReporter: { reportError: jest.fn() },
+  };
   return { database, device };
 }
 

@@ -53,7 +53,9 @@ it('keeps the clips of a deleted collection', async () => {
 });
 
 it('keeps the ids of local-only clips out of the outbox', async () => {
-  await database.runTransaction((transaction) => setExistsOnServer(transaction, 'collection', [ID], true));
+  await database.runTransaction((transaction) =>
+    setExistsOnServer(transaction, 'collection', [ID], true),
+  );
 
   await editCollection({ addClipIds: ['c'], removeClipIds: ['a', 'b'] });
 

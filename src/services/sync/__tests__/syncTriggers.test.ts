@@ -56,7 +56,10 @@ it.each<TriggerCase>([
 
 it.each<TriggerCase>([
   ['a local edit', ({ database }) => insertTestClip(database)],
-  ['enabling backup', ({ profileStore }) => profileStore.setState({ profile: { backupEnabled: true } })],
+  [
+    'enabling backup',
+    ({ profileStore }) => profileStore.setState({ profile: { backupEnabled: true } }),
+  ],
 ])('sends unsent changes after %s', async (_name, fireTrigger) => {
   const triggers = await startTriggers();
   triggers.hasUnsentChanges.mockResolvedValueOnce(true);

@@ -32,7 +32,10 @@ async function pullClip(overrides: Partial<Schemas['Clip']> = {}) {
 }
 
 it('stores an unknown clip as being on another device', async () => {
-  expect(await pullClip()).toMatchObject({ localAvailability: 'otherDevice', existsOnServer: true });
+  expect(await pullClip()).toMatchObject({
+    localAvailability: 'otherDevice',
+    existsOnServer: true,
+  });
 });
 
 it('keeps the local video of a known clip', async () => {
