@@ -37,6 +37,8 @@ export interface Database extends Queryable {
   ): Promise<Result>;
   /** Calls `listener` after each committed transaction that changed rows. */
   subscribe(listener: () => void): () => void;
+  /** Calls the subscribers, after a series of silent transactions. */
+  notifySubscribers(): void;
   /** Waits for queued statements first. */
   close(): Promise<void>;
 }
@@ -82,7 +84,7 @@ export function createDatabase(
   const unlocked = createQueryable((sql, parameters = []) => driver.getAllAsync(sql, parameters));
 
   function notifyListeners(): void {
-    listeners.forEach((listener) => listener());
+    notifySubscribers();
   }
 
   function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
@@ -100,7 +102,12 @@ export function createDatabase(
     });
   }
 
+  function notifySubscribers(): void {
+    listeners.forEach((listener) => listener());
+  }
+
   return {
+    notifySubscribers,
     ...createQueryable((sql, parameters) => runExclusive(() => unlocked.getAll(sql, parameters))),
 
     async runTransaction(operation, { isSilent = false } = {}) {
