@@ -18,6 +18,9 @@ import { FeedItemMenu } from './FeedItemMenu';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { useRefreshControl } from './useRefreshControl';
 
+/** Above this offset a new card appears in view. Below it, the visible cards must not move. */
+const TOP_AREA_HEIGHT = 400;
+
 interface FeedListProps {
   feed: FeedQuery;
   /** The friend to whom `feed` is limited. */
@@ -31,6 +34,7 @@ export function FeedList({ feed, ownerId, header, emptyState }: FeedListProps): 
   const listRef = useRef<FlashListRef<FeedItem>>(null);
   const refreshControl = useRefreshControl();
   const [menuItem, setMenuItem] = useState<FeedItem | null>(null);
+  const [isNearTop, setIsNearTop] = useState(true);
   const requestNextPage = useNextPageRequest(feed);
   useScrollToTop(listRef);
 
@@ -62,6 +66,8 @@ export function FeedList({ feed, ownerId, header, emptyState }: FeedListProps): 
         ListHeaderComponent={header}
         ListFooterComponent={<FeedFooter feed={feed} emptyState={emptyState} />}
         refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: isNearTop }}
+        onScroll={({ nativeEvent }) => setIsNearTop(nativeEvent.contentOffset.y < TOP_AREA_HEIGHT)}
         onEndReached={requestNextPage}
         onEndReachedThreshold={2}
         showsVerticalScrollIndicator={false}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from '@/components/clips/Thumbnail';
+import { ThumbnailCaption } from '@/components/clips/ThumbnailCaption';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import type { SharedCollection } from '@/src/services/social/types';
@@ -37,6 +38,8 @@ export function SharedCollectionCover({
     t('common:clipCount', { count: collection.clipCount }),
     formatDuration(collection.durationSec),
   ]);
+  const posters = selectPosters(collection);
+  const hasCaptions = collection.kind === 'transformation' && posters.length > 1;
   const description = `${collection.name}, ${details}`;
 
   return (
@@ -45,14 +48,21 @@ export function SharedCollectionCover({
       onPress={onPress}
     >
       <View style={styles.cover}>
-        {selectPosters(collection).map(({ url, cacheKey }) => (
+        {posters.map(({ url, cacheKey }, index) => (
           <Thumbnail
             key={cacheKey}
             uri={url}
             cacheKey={cacheKey}
             hasPlaceholderIcon
             style={styles.poster}
-          />
+          >
+            {hasCaptions && (
+              <ThumbnailCaption
+                size="large"
+                title={t(index === 0 ? 'cover.first' : 'cover.last')}
+              />
+            )}
+          </Thumbnail>
         ))}
       </View>
       <View style={styles.text}>
