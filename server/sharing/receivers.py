@@ -44,6 +44,8 @@ def handle_clip_trim_changed(clip: Clip, **kwargs: Any) -> None:
 
 @receiver(library_signals.clip_deleting)
 def handle_clip_deleting(clip: Clip, **kwargs: Any) -> None:
+    # The row lock stops a concurrent reaction from being inserted after Django's cascade.
+    Clip.objects.select_for_update().get(id=clip.id)
     send_clip_removed(clip)
     delete_notifications(Notification.objects.filter(clip_id=clip.id))
 

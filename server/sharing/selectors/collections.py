@@ -13,7 +13,7 @@ def select_shared_collection(clips: ClipQuerySet) -> ClipQuerySet:
 
     A collection without a visible clip therefore has no row.
     """
-    return (
+    collections: ClipQuerySet = (
         clips.annotate(collection_shared_at=F("collection_items__collection__shared_at"))
         .filter(collection_shared_at__isnull=False)
         .values(
@@ -30,6 +30,7 @@ def select_shared_collection(clips: ClipQuerySet) -> ClipQuerySet:
             poster_keys=ArrayAgg("cloud_copy__poster_key", order_by="collection_items__position"),
         )
     )
+    return collections
 
 
 def get_shared_collection(viewer_id: UUID, collection_id: UUID) -> Row:
