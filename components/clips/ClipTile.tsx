@@ -44,6 +44,7 @@ export const ClipTile = memo(function ClipTile({
   const styles = useStyles();
   const units = useUnits();
   const unavailableReason = getUnavailableReason(clip);
+  const hasThumbnail = clip.thumbnailPath !== null;
   const canAddTags = onAddTags !== undefined && clip.tags.length === 0;
   return (
     <View style={[styles.tile, style]}>
@@ -60,10 +61,12 @@ export const ClipTile = memo(function ClipTile({
       >
         <ClipThumbnail
           clip={clip}
-          hasPlaceholderIcon={clip.thumbnailPath === null && !unavailableReason}
+          hasPlaceholderIcon={!hasThumbnail && !unavailableReason}
           style={StyleSheet.absoluteFill}
         >
-          {unavailableReason && <ClipUnavailableOverlay reason={unavailableReason} />}
+          {unavailableReason && (
+            <ClipUnavailableOverlay reason={unavailableReason} hasThumbnail={hasThumbnail} />
+          )}
           <ClipTileBadges clip={clip} isSelected={isSelected} />
           <ClipTileCaption clip={clip} units={units} hasDate={hasDate} canAddTags={canAddTags} />
         </ClipThumbnail>

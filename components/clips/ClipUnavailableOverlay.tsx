@@ -14,12 +14,21 @@ const REASON_ICONS: Record<UnavailableReason, IconName> = {
   otherDevice: 'phone-portrait-outline',
 };
 
-export function ClipUnavailableOverlay({ reason }: { reason: UnavailableReason }): ReactElement {
+interface ClipUnavailableOverlayProps {
+  reason: UnavailableReason;
+  /** Only a picture is dimmed: a dimmed placeholder would merge with the screen. */
+  hasThumbnail: boolean;
+}
+
+export function ClipUnavailableOverlay({
+  reason,
+  hasThumbnail,
+}: ClipUnavailableOverlayProps): ReactElement {
   const { t } = useTranslation('clips');
   const styles = useStyles();
   return (
     <>
-      <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+      {hasThumbnail && <View style={[StyleSheet.absoluteFill, styles.scrim]} />}
       <View style={[StyleSheet.absoluteFill, styles.label]}>
         <Icon name={REASON_ICONS[reason]} color="onVideo" />
         <Text
@@ -44,6 +53,6 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
-    paddingBottom: spacing.md,
+    paddingBottom: spacing.xxl,
   },
 }));
