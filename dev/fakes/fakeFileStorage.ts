@@ -14,7 +14,8 @@ export function writeStoredFile(backend: PhoneBackend, path: string, storedFile:
 
 export function createFakeFileStorage({ store, storedFiles }: PhoneBackend): FileStorage {
   return {
-    getUri: (path) => storedFiles.get(path)?.uri ?? `file:///documents/${path}`,
+    // For a missing file, a URI that shows no picture and that a browser loads without an error.
+    getUri: (path) => storedFiles.get(path)?.uri ?? `data:,${path}`,
     getAvailableBytes: () => (store.getState().isDiskFull ? 0 : AVAILABLE_BYTES),
     async deleteFile(path) {
       storedFiles.delete(path);
