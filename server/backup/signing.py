@@ -22,7 +22,9 @@ def sign_download_url(key: str) -> SignedUrl:
     Signing dominates the cost of a feed page, so a process reuses each URL for up to five minutes.
     The caller must have authorized access to `key`.
     """
-    return _sign_for_interval(key, int(time() // URL_REUSE_SECONDS))
+    # The offset keeps the cache's entries from all expiring in the same instant.
+    offset_sec = hash(key) % URL_REUSE_SECONDS
+    return _sign_for_interval(key, int((time() + offset_sec) // URL_REUSE_SECONDS))
 
 
 @lru_cache(maxsize=20_000)

@@ -2,14 +2,18 @@ from abc import ABC, abstractmethod
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import timedelta
+from functools import cached_property
 from pathlib import Path
-from typing import Any, cast
+from typing import TYPE_CHECKING, Any, cast
 
 from boto3.exceptions import Boto3Error
 from botocore.config import Config
 from botocore.exceptions import BotoCoreError, ClientError
 from django.core.files.storage import storages
 from storages.backends.s3 import S3Storage
+
+if TYPE_CHECKING:
+    from mypy_boto3_s3 import S3Client
 
 
 class ObjectStoreError(Exception):
@@ -73,10 +77,15 @@ class S3ObjectStore(S3Storage, ObjectStore):  # type: ignore[misc]
         )
         return {**super().get_default_settings(), "client_config": client_config}
 
+    @cached_property
+    def client(self) -> "S3Client":
+        """Thread-safe. The thread-local `connection` would be rebuilt for every ASGI request."""
+        return cast("S3Client", self.connection.meta.client)
+
     def create_upload_url(
         self, key: str, *, size_bytes: int, content_type: str, lifetime: timedelta
     ) -> str:
-        url: str = self.connection.meta.client.generate_presigned_url(
+        return self.client.generate_presigned_url(
             "put_object",
             Params={
                 "Bucket": self.bucket_name,
@@ -87,19 +96,22 @@ class S3ObjectStore(S3Storage, ObjectStore):  # type: ignore[misc]
             },
             ExpiresIn=int(lifetime.total_seconds()),
         )
-        return url
 
     def create_download_url(self, key: str, *, lifetime: timedelta) -> str:
-        url: str = self.url(key, expire=int(lifetime.total_seconds()))
-        return url
+        return self.client.generate_presigned_url(
+            "get_object",
+            Params={"Bucket": self.bucket_name, "Key": key},
+            ExpiresIn=int(lifetime.total_seconds()),
+        )
 
     def get_object_size(self, key: str) -> int | None:
         with _translate_errors(key):
             try:
-                size_bytes: int = self.size(key)
-            except FileNotFoundError:
-                return None
-        return size_bytes
+                return self.client.head_object(Bucket=self.bucket_name, Key=key)["ContentLength"]
+            except ClientError as error:
+                if error.response["ResponseMetadata"]["HTTPStatusCode"] == 404:
+                    return None
+                raise
 
     def download_object(self, key: str, destination: Path) -> None:
         with _translate_errors(key):

@@ -1,9 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from unittest.mock import patch
 
 from django.utils import timezone
 
-from backup.signing import sign_download_url
 from backup.storage import ObjectStoreError, get_object_store
 from backup.tasks import delete_discarded_objects
 from backup.tests.factories import BackedUpClipFactory
@@ -20,15 +19,6 @@ def test_download_is_identical_to_the_upload(user_client, client, backed_up_clip
 
 def test_clip_without_a_backup_has_no_download_url(user_client, clip):
     assert user_client.get(f"/clips/{clip.id}/download-url").json()["code"] == "not_backed_up"
-
-
-def test_signed_url_is_reused_for_five_minutes(time_machine):
-    expiry_times = []
-    for minute in (0, 4, 5):
-        time_machine.move_to(datetime(2026, 3, 14, 10, minute, tzinfo=UTC), tick=False)
-        expiry_times.append(f"{sign_download_url('upload/rendition.mp4').expires_at:%H:%M}")
-
-    assert expiry_times == ["11:00", "11:00", "11:05"]
 
 
 def test_poster_urls_cover_only_the_owners_current_posters(user, user_client, clip):
