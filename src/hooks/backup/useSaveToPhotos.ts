@@ -11,7 +11,7 @@ import { showToast } from '@/src/store/toastStore';
 import type { Clip } from '@/src/types/library';
 
 interface SaveToPhotos {
-  /** True if the cloud has the original and this device does not. */
+  /** True if the original is in the cloud or the app's storage, and linked to no asset. */
   canSave: boolean;
   isSaving: boolean;
   saveClip(): void;
@@ -19,7 +19,7 @@ interface SaveToPhotos {
 
 /** Reports through toasts, and continues after the calling screen closes. */
 export function useSaveToPhotos(
-  clip: Pick<Clip, 'id' | 'cloudState' | 'localAvailability'>,
+  clip: Pick<Clip, 'id' | 'cloudState' | 'localAvailability' | 'localFilePath'>,
 ): SaveToPhotos {
   const { t } = useTranslation(['backup', 'common']);
   const services = useAccountServices();
@@ -36,7 +36,7 @@ export function useSaveToPhotos(
       return showToast({ title: t('save.accessRequired'), tone: 'error', action });
     }
     showToast({ title: t('save.started'), message: t('save.keepOpen') });
-    await saveToPhotos(services, clip.id);
+    await saveToPhotos(services, clip);
     showToast({ title: t('save.succeeded'), tone: 'success' });
   }
 
@@ -52,8 +52,9 @@ export function useSaveToPhotos(
     },
   });
 
+  const isCloudOnly = clip.cloudState === 'backedUp' && clip.localAvailability !== 'available';
   return {
-    canSave: clip.cloudState === 'backedUp' && clip.localAvailability !== 'available',
+    canSave: isCloudOnly || clip.localFilePath !== null,
     isSaving: useIsMutating({ mutationKey }) > 0,
     saveClip: () => mutate(),
   };

@@ -7,6 +7,7 @@ import type { DeviceAdapters } from '@/src/device/adapters';
 import { StorageFullError } from '@/src/device/errors';
 import { getTemporaryPath } from '@/src/device/storagePaths';
 import { deleteOrphanedFiles } from '@/src/services/clipRemoval';
+import type { Clip } from '@/src/types/library';
 
 interface SaveDependencies {
   api: ApiClient;
@@ -14,8 +15,8 @@ interface SaveDependencies {
   device: DeviceAdapters;
 }
 
-/** Adds the clip's original to the photo library and links the clip to the new asset. */
-export async function saveToPhotos(
+/** Downloads the original into the photo library and links the clip to the new asset. */
+async function restoreFromCloud(
   { api, database, device }: SaveDependencies,
   clipId: string,
 ): Promise<void> {
@@ -43,4 +44,13 @@ export async function saveToPhotos(
   } finally {
     await deleteOrphanedFiles(device, [destinationPath]);
   }
+}
+
+/** Saves the app-owned copy if the clip has one, and otherwise the original in the cloud. */
+export async function saveToPhotos(
+  dependencies: SaveDependencies,
+  { id, localFilePath }: Pick<Clip, 'id' | 'localFilePath'>,
+): Promise<void> {
+  if (localFilePath === null) await restoreFromCloud(dependencies, id);
+  else await dependencies.device.photoLibrary.saveVideo(localFilePath);
 }

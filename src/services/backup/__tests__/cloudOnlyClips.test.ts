@@ -52,7 +52,7 @@ test('a failed poster download is retried', async () => {
 test('saving to Photos links the clip to the new asset', async () => {
   const { device, services, clipId, getClip } = await pullCloudOnlyClip();
 
-  await saveToPhotos(services, clipId);
+  await saveToPhotos(services, { id: clipId, localFilePath: null });
 
   const [asset] = device.controls.getState().assets;
   expect(await getClip(clipId)).toMatchObject({
@@ -66,7 +66,9 @@ test('a failed save to Photos deletes the download', async () => {
   jest.spyOn(device.photoLibrary, 'saveVideo').mockRejectedValue(new Error('Unsupported format'));
   const deleteFile = jest.spyOn(device.fileStorage, 'deleteFile');
 
-  await expect(saveToPhotos(services, clipId)).rejects.toThrow('Unsupported format');
+  await expect(saveToPhotos(services, { id: clipId, localFilePath: null })).rejects.toThrow(
+    'Unsupported format',
+  );
 
   expect(deleteFile).toHaveBeenCalledWith(`temporary/${clipId}.mov`);
 });
@@ -75,5 +77,17 @@ test('saving to Photos on a full phone rejects with StorageFullError', async () 
   const { device, services, clipId } = await pullCloudOnlyClip();
   device.controls.setState({ isDiskFull: true });
 
-  await expect(saveToPhotos(services, clipId)).rejects.toThrow(StorageFullError);
+  await expect(saveToPhotos(services, { id: clipId, localFilePath: null })).rejects.toThrow(
+    StorageFullError,
+  );
+});
+
+test('an app-owned copy is saved to Photos without the server', async () => {
+  const { device, server, services } = await createBackupFixture();
+  const saveVideo = jest.spyOn(device.photoLibrary, 'saveVideo').mockResolvedValue('asset-1');
+  server.isReachable = false;
+
+  await saveToPhotos(services, { id: 'clip-1', localFilePath: 'videos/clip-1.mov' });
+
+  expect(saveVideo).toHaveBeenCalledWith('videos/clip-1.mov');
 });
