@@ -11,7 +11,6 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useBackHandler } from '@/components/ui/useBackHandler';
 import type { ComparisonController } from '@/src/services/playback/comparisonController';
 import { spacing } from '@/src/theme';
-import { formatSessionDate } from '@/src/utils/formatDate';
 
 interface AlignmentControlsProps {
   comparison: ComparisonController;
@@ -69,22 +68,21 @@ export function AlignmentControls({
   );
 }
 
-function AlignmentRow({ clip, controller }: ComparisonSide): ReactElement {
+function AlignmentRow({ label, controller }: ComparisonSide): ReactElement {
   const { t } = useTranslation('player');
-  const date = formatSessionDate(clip.sessionDate, 'short');
 
   return (
     <View style={styles.row}>
       <View style={styles.rowLabel}>
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {date}
+          {label}
         </Text>
         <Timecode timeline={controller} value="elapsed" isPrecise color="textMuted" align="left" />
       </View>
       <FrameStepButton timeline={controller} direction={-1} />
       <Scrubber
         timeline={controller}
-        label={t('comparison.clipPosition', { clip: date })}
+        label={t('comparison.clipPosition', { clip: label })}
         color="accent"
         hasThumb
       />

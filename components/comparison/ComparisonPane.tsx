@@ -14,13 +14,14 @@ import type { PlaybackController } from '@/src/services/playback/playbackControl
 import { gradients, spacing } from '@/src/theme';
 import type { Clip } from '@/src/types/library';
 import type { ContentFit } from '@/src/types/playback';
-import { formatSessionDate } from '@/src/utils/formatDate';
 import { joinDetails } from '@/src/utils/formatList';
 import { formatLoad } from '@/src/utils/formatLoad';
 
 export interface ComparisonSide {
   clip: Clip;
   controller: PlaybackController;
+  /** When the clip was recorded. */
+  label: string;
 }
 
 interface ComparisonPaneProps extends ComparisonSide {
@@ -31,12 +32,12 @@ interface ComparisonPaneProps extends ComparisonSide {
 export function ComparisonPane({
   clip,
   controller,
+  label,
   contentFit,
   onReplace,
 }: ComparisonPaneProps): ReactElement {
   const { t } = useTranslation('player');
   const playableClip = usePlayableClipMapper()(clip);
-  const date = formatSessionDate(clip.sessionDate, 'short');
   const load = formatLoad(clip, useUnits());
   useCloudThumbnail(clip);
 
@@ -44,7 +45,7 @@ export function ComparisonPane({
     <View style={styles.pane}>
       <VideoSurface clip={playableClip} controller={controller} contentFit={contentFit} />
       <LinearGradient colors={gradients.videoBottom} style={styles.caption}>
-        <OverlayText variant={load ? 'caption' : 'row'}>{date}</OverlayText>
+        <OverlayText variant={load ? 'caption' : 'row'}>{label}</OverlayText>
         {load ? <OverlayText variant="section">{load}</OverlayText> : null}
       </LinearGradient>
       <UnavailableNotice controller={controller} isCompact />
@@ -52,7 +53,7 @@ export function ComparisonPane({
         icon="images-outline"
         size={34}
         variant="overVideo"
-        label={t('comparison.replace', { clip: joinDetails([date, load]) })}
+        label={t('comparison.replace', { clip: joinDetails([label, load]) })}
         onPress={onReplace}
         style={styles.replaceButton}
       />

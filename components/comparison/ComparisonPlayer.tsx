@@ -1,9 +1,10 @@
+import { format } from 'date-fns';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { AlignmentControls } from '@/components/comparison/AlignmentControls';
 import { ComparisonControls } from '@/components/comparison/ComparisonControls';
-import { ComparisonPane } from '@/components/comparison/ComparisonPane';
+import { ComparisonPane, type ComparisonSide } from '@/components/comparison/ComparisonPane';
 import { LoadChangeSummary } from '@/components/playback/LoadChangeSummary';
 import type { ComparisonRole } from '@/src/hooks/comparison/useComparisonClips';
 import { useComparisonController } from '@/src/hooks/comparison/useComparisonController';
@@ -13,6 +14,7 @@ import { usePlaybackController } from '@/src/hooks/playback/usePlaybackControlle
 import { sizes, spacing } from '@/src/theme';
 import type { Clip } from '@/src/types/library';
 import type { PlaybackRate } from '@/src/types/playback';
+import { formatSessionDate } from '@/src/utils/formatDate';
 import { isPortrait } from '@/src/utils/playback';
 
 /** Height over width. A taller pane would crop more of the bar than the Player does. */
@@ -25,18 +27,24 @@ interface ComparisonPlayerProps {
   onReplace: (role: ComparisonRole) => void;
 }
 
+/** Labels a clip by its date, or by its time when both clips are from one session. */
+function useComparisonSide(clip: Clip, otherClip: Clip): ComparisonSide {
+  const controller = usePlaybackController(usePlayableClipMapper()(clip));
+  const label =
+    clip.sessionDate === otherClip.sessionDate
+      ? format(clip.recordedAt, 'p')
+      : formatSessionDate(clip.sessionDate, 'short');
+  return { clip, controller, label };
+}
+
 export function ComparisonPlayer({
   clips: { subject, reference },
   isSwapped,
   isSuspended,
   onReplace,
 }: ComparisonPlayerProps): ReactElement {
-  const toPlayableClip = usePlayableClipMapper();
-  const referenceSide = {
-    clip: reference,
-    controller: usePlaybackController(toPlayableClip(reference)),
-  };
-  const subjectSide = { clip: subject, controller: usePlaybackController(toPlayableClip(subject)) };
+  const referenceSide = useComparisonSide(reference, subject);
+  const subjectSide = useComparisonSide(subject, reference);
   const comparison = useComparisonController(referenceSide.controller, subjectSide.controller);
   const [isPaused, setIsPaused] = useState(false);
   const [isAligning, setIsAligning] = useState(false);

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     bottom: 0,
-    height: 360,
+    height: '42%',
     pointerEvents: 'none',
   },
   row: {

@@ -47,7 +47,6 @@ export function usePagerGesture(options: PagerGestureOptions): PagerGesture {
 
   const gesture = Gesture.Pan()
     .activeOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .enableTrackpadTwoFingerGesture(true)
     .onStart(() => dragStartPosition.set(position.get()))
     .onUpdate(({ translationY }) => {
       const draggedPosition = dragStartPosition.get() - translationY / pageHeight;

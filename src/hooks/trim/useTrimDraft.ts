@@ -22,7 +22,8 @@ interface TrimDraft {
 export function useTrimDraft(clip: Clip): TrimDraft {
   const wholeRange = { startSec: 0, endSec: clip.durationSec };
   const savedRange = getTrimRange(clip) ?? wholeRange;
-  const [range, setRange] = useState(savedRange);
+  const [editedRange, setRange] = useState<TimeRange | null>(null);
+  const range = editedRange ?? savedRange;
   const { mutate, isPending, isSuccess } = useLibraryMutation((transaction) =>
     updateClips(transaction, [clip.id], toTrimFields(range, clip.durationSec)),
   );

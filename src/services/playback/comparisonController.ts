@@ -52,9 +52,11 @@ export function createComparisonController(
   const settings = { isPlaying: false, rate: 1 };
   const controllers = [leader, follower];
   let followerShiftSec = 0;
+  let isRepositioning = false;
 
   function seekTo(timeSec: number): void {
     const positionSec = clampToRange(timeSec, store.getState().range);
+    isRepositioning = true;
     follower.seekTo(positionSec + followerShiftSec);
     leader.seekTo(positionSec);
     store.setState({ positionSec });
@@ -79,12 +81,20 @@ export function createComparisonController(
     restart();
   }
 
-  /** A clip that is ready waits for one that is not. The waiting one stays unpaused, to keep loading. */
+  /**
+   * After a load or a seek, both clips wait and then start together. A clip that stalls later stays
+   * unpaused, because iOS reports a paused player as ready before it has buffered.
+   */
   function applyPlaying(): void {
-    const isLeaderWaiting = isWaiting(leader.store.getState());
-    const isFollowerWaiting = isWaiting(follower.store.getState());
-    follower.setPlaying(settings.isPlaying && (isFollowerWaiting || !isLeaderWaiting));
-    leader.setPlaying(settings.isPlaying && (isLeaderWaiting || !isFollowerWaiting));
+    const isReady = areBothReady();
+    for (const controller of [follower, leader]) {
+      const isStalled = !isRepositioning && isWaiting(controller.store.getState());
+      controller.setPlaying(settings.isPlaying && (isReady || isStalled));
+    }
+  }
+
+  function areBothReady(): boolean {
+    return !controllers.some((controller) => isWaiting(controller.store.getState()));
   }
 
   function correctDrift(): void {
@@ -99,11 +109,7 @@ export function createComparisonController(
   });
 
   function handleTimeUpdate({ currentTime }: TimeUpdateEventPayload): void {
-    if (
-      !settings.isPlaying ||
-      controllers.some((controller) => isWaiting(controller.store.getState()))
-    )
-      return;
+    if (!settings.isPlaying || !areBothReady()) return;
     const { range } = store.getState();
     if (currentTime >= range.endSec) return restart();
     store.setState({ positionSec: clampToRange(currentTime, range) });
@@ -113,7 +119,9 @@ export function createComparisonController(
   function handleStateChange(state: PlaybackState, previousState: PlaybackState): void {
     if (state.range !== previousState.range) resetAlignment();
     else if (state.hasEnded && !previousState.hasEnded) restart();
-    if (isWaiting(state) !== isWaiting(previousState)) applyPlaying();
+    if (isWaiting(state) === isWaiting(previousState)) return;
+    if (areBothReady()) isRepositioning = false;
+    applyPlaying();
   }
 
   function start(): () => void {

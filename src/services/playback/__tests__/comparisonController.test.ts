@@ -47,6 +47,18 @@ it('holds one clip while the other buffers', async () => {
   expect(leader.player.playing).toBe(true);
 });
 
+it('starts both clips together once a seek has finished in both', async () => {
+  const { comparison, leader, follower } = await startComparison();
+  comparison.setPlaying(true);
+  comparison.seekTo(2);
+  leader.player.emitStatus('loading');
+  follower.player.emitStatus('loading');
+  leader.player.emitStatus('readyToPlay');
+  expect([leader.player.playing, follower.player.playing]).toEqual([false, false]);
+  follower.player.emitStatus('readyToPlay');
+  expect([leader.player.playing, follower.player.playing]).toEqual([true, true]);
+});
+
 describe('drift correction', () => {
   it.each([
     ['slows a follower that is ahead', 5.06, 0.8],
