@@ -43,6 +43,14 @@ test.describe('a library of 120 weekly sessions', () => {
     await expect(phone.getByRole('heading', { name: 'Sat 29 Nov 2025' })).toBeInViewport();
   });
 
+  test('a newly imported session appears at the top of the list', async () => {
+    await expect(phone.getByRole('heading', { name: 'Sat 27 Dec 2025' })).toBeInViewport();
+
+    await importVideos(phone, [{ recordedAt: '2025-12-29T18:00' }]);
+
+    await expect(phone.getByRole('heading', { name: 'Mon 29 Dec 2025' })).toBeInViewport();
+  });
+
   test('marking a favorite keeps the scroll position', async () => {
     await jumpToOldSession();
     const heading = phone.getByRole('heading', { name: OLD_SESSION });

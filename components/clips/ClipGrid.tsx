@@ -1,12 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 
 import { ClipGridSkeleton } from '@/components/clips/ClipGridSkeleton';
 import { ClipTileRow, type TileOptions } from '@/components/clips/ClipTileRow';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { useCurrentSessionDate } from '@/src/hooks/clips/useCurrentSessionDate';
 import { spacing } from '@/src/theme';
 import type { ClipGridData, ClipGridRow, SessionHeaderRow } from '@/src/types/clipGrid';
+
+/** Within this scroll offset, prepended rows come into view instead of staying above it. */
+export const TOP_THRESHOLD = 40;
 
 export type ClipGridRef = FlashListRef<ClipGridRow>;
 
@@ -20,6 +24,7 @@ export interface ClipGridProps {
   renderSessionHeader?: (row: SessionHeaderRow) => ReactElement;
   /** Called once the first rows are measured, from when `scrollToIndex` is accurate. */
   onLoad?: () => void;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A virtualized grid of clips, with its loading, error and empty states. */
@@ -31,7 +36,9 @@ export function ClipGrid({
   bottomInset = 0,
   renderSessionHeader,
   onLoad,
+  onScroll,
 }: ClipGridProps): ReactElement {
+  const today = useCurrentSessionDate();
   if (data.status === 'pending')
     return <ClipGridSkeleton hasHeader={renderSessionHeader !== undefined} />;
   if (data.status === 'error' || data.rows.length === 0) {
@@ -47,6 +54,8 @@ export function ClipGrid({
   }
   return (
     <FlashList
+      // Memoized rows would otherwise keep the label "Today" on the next day.
+      key={today}
       ref={ref}
       data={data.rows}
       keyExtractor={(row) => row.key}
@@ -60,6 +69,8 @@ export function ClipGrid({
       }
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ autoscrollToTopThreshold: TOP_THRESHOLD }}
+      onScroll={onScroll}
       onLoad={onLoad}
       onEndReached={data.loadMoreRows}
       onEndReachedThreshold={3}

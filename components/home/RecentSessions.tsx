@@ -13,6 +13,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useCurrentSessionDate } from '@/src/hooks/clips/useCurrentSessionDate';
 import { RECENT_SESSION_COUNT, useRecentSessions } from '@/src/hooks/library/useSessions';
 import { radii, sizes, spacing } from '@/src/theme';
 import type { RecentSession } from '@/src/types/session';
@@ -23,6 +24,7 @@ import { joinDetails } from '@/src/utils/formatList';
 export function RecentSessions(): ReactElement | null {
   const { t } = useTranslation(['library', 'common']);
   const navigation = useNavigation();
+  const today = useCurrentSessionDate();
   const { data: sessions, isError, refetch } = useRecentSessions();
 
   function openLibrary(sessionDate: string | undefined): void {
@@ -46,6 +48,7 @@ export function RecentSessions(): ReactElement | null {
         <ErrorState isCompact onRetry={refetch} />
       ) : (
         <ScrollView
+          key={today}
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.cards}

@@ -1,7 +1,7 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 
-import type { ClipGridRef } from '@/components/clips/ClipGrid';
+import { TOP_THRESHOLD, type ClipGridRef } from '@/components/clips/ClipGrid';
 import { LibraryEmptyState } from '@/components/library/LibraryEmptyState';
 import { SessionHeader } from '@/components/library/SessionHeader';
 import { SelectableClipGrid } from '@/components/selection/SelectableClipGrid';
@@ -25,7 +25,14 @@ export function SessionList({
   const gridRef = useRef<ClipGridRef>(null);
   const [isGridLoaded, setIsGridLoaded] = useState(false);
   const { targetIndex, ...gridData } = useSessionRows(targetDate);
+  const scrollOffsetRef = useRef(0);
+  const newestRowKey = gridData.rows[0]?.key;
   useScrollToTop(gridRef);
+
+  // FlashList anchors the visible rows, which would hide a newly imported session above them.
+  useEffect(() => {
+    if (scrollOffsetRef.current <= TOP_THRESHOLD) gridRef.current?.scrollToTop({ animated: false });
+  }, [newestRowKey]);
 
   useEffect(() => {
     if (!isGridLoaded || targetIndex === null) return;
@@ -52,6 +59,9 @@ export function SessionList({
         <SessionHeader sessionDate={sessionDate} clipCount={clipCount} selection={selection} />
       )}
       onOpenClip={openClip}
+      onScroll={({ nativeEvent }) => {
+        scrollOffsetRef.current = nativeEvent.contentOffset.y;
+      }}
       onLoad={() => setIsGridLoaded(true)}
     />
   );

@@ -26,12 +26,14 @@ const THREE_CLIPS = [
 async function renderLibrary(clips: Partial<NewClip>[]) {
   const { services } = await createTestAccountServices();
   await insertTestClips(services.database, clips);
-  return { database: services.database, ...(await renderScreen(LibraryScreen, services)) };
+  return { ...services, ...(await renderScreen(LibraryScreen, services)) };
 }
 
 async function startSelection(name: RegExp) {
   await fireEventAsync(await screen.findByRole('button', { name }), 'longPress');
 }
+
+afterEach(() => jest.useRealTimers());
 
 test('sessions are listed newest first', async () => {
   await renderLibrary(THREE_CLIPS);
@@ -39,6 +41,17 @@ test('sessions are listed newest first', async () => {
 
   const summaries = screen.getAllByText(/clips? · /).map((summary) => summary.props.children);
   expect(summaries).toEqual(['2 clips · Squat', '1 clip · Row']);
+});
+
+test('"Today" becomes "Yesterday" when the app resumes a day later', async () => {
+  jest.useFakeTimers({ now: new Date(2025, 2, 14, 20), advanceTimers: true });
+  const { appStateStore } = await renderLibrary(THREE_CLIPS);
+  await screen.findByRole('heading', { name: 'Today' });
+
+  jest.setSystemTime(new Date(2025, 2, 15, 9));
+  await act(async () => appStateStore.setState({ isForeground: true }));
+
+  expect(await screen.findByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
 });
 
 test('an empty library offers to import', async () => {
