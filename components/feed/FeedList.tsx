@@ -18,7 +18,7 @@ import { FeedItemMenu } from './FeedItemMenu';
 import { QueryPlaceholder } from './QueryPlaceholder';
 import { useRefreshControl } from './useRefreshControl';
 
-/** Above this offset a new card appears in view. Below it, the visible cards must not move. */
+/** Up to this scroll offset a new card appears in view. Past it, visible cards must not move. */
 const TOP_AREA_HEIGHT = 400;
 
 interface FeedListProps {
