@@ -8,7 +8,7 @@ import os
 from datetime import timedelta
 from threading import Thread
 from uuid import uuid4
-from wsgiref.simple_server import make_server
+from wsgiref.simple_server import WSGIRequestHandler, make_server
 
 import httpx
 import pytest
@@ -25,10 +25,15 @@ HEADERS = get_upload_headers("video/mp4")
 ONE_HOUR = timedelta(hours=1)
 
 
+class QuietRequestHandler(WSGIRequestHandler):
+    def log_message(self, *arguments):
+        pass
+
+
 @pytest.fixture
 def disk_store(settings):
     settings.ALLOWED_HOSTS = ["127.0.0.1"]
-    with make_server("127.0.0.1", 0, WSGIHandler()) as server:
+    with make_server("127.0.0.1", 0, WSGIHandler(), handler_class=QuietRequestHandler) as server:
         settings.DEV_API_URL = f"http://127.0.0.1:{server.server_port}"
         Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield DiskObjectStore()

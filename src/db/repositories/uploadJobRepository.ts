@@ -38,6 +38,46 @@ async function enqueueClips(
   });
 }
 
+/** While backup is active, a partial index spares this the scan of a long queue. */
+async function removeObsoleteJobs(
+  transaction: Transaction,
+  isBackupActive: boolean,
+): Promise<void> {
+  const isObsolete = `(local_availability != 'available' ${isBackupActive ? '' : 'OR shared = 0'})`;
+  const clipIds = await selectIds(
+    transaction,
+    `SELECT id FROM clips WHERE backup_state = 'queued' AND ${isObsolete}
+     UNION ALL SELECT id FROM clips WHERE backup_state = 'failed' AND ${isObsolete}
+     UNION ALL SELECT id FROM clips
+     WHERE backup_state = 'uploading' AND ${IS_NOT_UPLOADED} AND (${isObsolete} OR NOT ${HAS_JOB})`,
+  );
+  await deleteJobs(transaction, clipIds);
+  await updateRows(transaction, 'clips', clipIds, {
+    backup_state: 'local',
+    backup_failure_code: null,
+  });
+}
+
+async function addMissingJobs(transaction: Transaction, isBackupActive: boolean): Promise<void> {
+  // The unary plus keeps the planner off the availability index, which matches nearly every row.
+  const clipIds = await selectIds(
+    transaction,
+    `SELECT id FROM clips WHERE backup_state = 'local' AND ${IS_NOT_UPLOADED}
+       AND +local_availability = 'available' ${isBackupActive ? '' : 'AND shared = 1'}`,
+  );
+  await enqueueClips(transaction, clipIds, 0);
+}
+
+async function updatePriorities(transaction: Transaction): Promise<void> {
+  const sharedIds = '(SELECT id FROM clips WHERE shared = 1)';
+  await transaction.run(
+    `UPDATE upload_jobs SET priority = 1 WHERE clip_id IN ${sharedIds} AND priority != 1`,
+  );
+  await transaction.run(
+    `UPDATE upload_jobs SET priority = 0 WHERE priority = 1 AND clip_id NOT IN ${sharedIds}`,
+  );
+}
+
 /**
  * Makes the queue hold exactly the local videos that the cloud needs and lacks: all of them while
  * backup is active, otherwise the shared ones. A failed clip stays out until it is retried.
@@ -46,29 +86,9 @@ export async function reconcileUploadJobs(
   transaction: Transaction,
   isBackupActive: boolean,
 ): Promise<void> {
-  // The unary plus keeps the planner off the availability index, which matches nearly every row.
-  const needsUpload = `+local_availability = 'available' ${isBackupActive ? '' : 'AND shared = 1'}`;
-  const obsoleteIds = await selectIds(
-    transaction,
-    `SELECT id FROM clips
-     WHERE backup_state IN ('queued', 'uploading', 'failed') AND ${IS_NOT_UPLOADED}
-       AND NOT (${needsUpload} AND (backup_state = 'failed' OR ${HAS_JOB}))`,
-  );
-  await deleteJobs(transaction, obsoleteIds);
-  await updateRows(transaction, 'clips', obsoleteIds, {
-    backup_state: 'local',
-    backup_failure_code: null,
-  });
-
-  const missingIds = await selectIds(
-    transaction,
-    `SELECT id FROM clips WHERE backup_state = 'local' AND ${IS_NOT_UPLOADED} AND ${needsUpload}`,
-  );
-  await enqueueClips(transaction, missingIds, 0);
-  await transaction.run(
-    `UPDATE upload_jobs SET priority = 1 - priority
-     WHERE priority != (SELECT shared FROM clips WHERE id = clip_id)`,
-  );
+  await removeObsoleteJobs(transaction, isBackupActive);
+  await addMissingJobs(transaction, isBackupActive);
+  await updatePriorities(transaction);
 }
 
 export async function requeueFailedClips(

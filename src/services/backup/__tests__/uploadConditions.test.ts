@@ -1,3 +1,4 @@
+import { updateLocalClipFields } from '@/src/db/repositories/clipRepository';
 import { findJobByClipId } from '@/src/db/repositories/uploadJobRepository';
 
 import { advanceSeconds, createBackupFixture } from './support/backupFixture';
@@ -77,6 +78,21 @@ test('turning backup off stops the upload and makes the clip local', async () =>
   await advanceSeconds(1);
 
   expect(store.uploads.map(({ signal }) => signal.aborted)).toEqual([true]);
+  expect((await getClip(clipId))?.backupState).toBe('local');
+});
+
+test('a queued clip whose video is deleted leaves the queue', async () => {
+  const { device, services, addClip, getClip } = await createBackupFixture();
+  device.controls.setState({ network: 'mobile' });
+  const clipId = await addClip();
+  services.uploadQueue.start();
+  await advanceSeconds(1);
+
+  await services.database.runTransaction((transaction) =>
+    updateLocalClipFields(transaction, [clipId], { localAvailability: 'missing' }),
+  );
+  await advanceSeconds(1);
+
   expect((await getClip(clipId))?.backupState).toBe('local');
 });
 
