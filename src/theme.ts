@@ -132,7 +132,6 @@ export const motion = {
   fastMs: 150,
   normalMs: 250,
   pulseMs: 900,
-  spring: { damping: 26, stiffness: 320, mass: 1 },
 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.4 } as const;
