@@ -105,7 +105,9 @@ test('a shared collection is one feed card, which gains a clip after confirmatio
     timeout: PROCESSING_TIMEOUT_MS,
   });
   await pressButton(phone, 'Add clips');
-  await locateClipTiles(phone, 'checkbox').nth(1).click();
+  await locateClipTiles(phone, 'checkbox')
+    .and(phone.getByRole('checkbox', { checked: false }))
+    .click();
   await pressButton(phone, 'Add 1 clip');
   await pressButton(phone, 'Add and share');
 

@@ -47,7 +47,7 @@ export function SharedCollectionCover({
       aria-label={t('playCollection', { name: collection.ownerName, description })}
       onPress={onPress}
     >
-      <View style={styles.cover}>
+      <View style={[styles.cover, posters.length === 1 && styles.squareCover]}>
         {posters.map(({ url, cacheKey }, index) => (
           <Thumbnail
             key={cacheKey}
@@ -80,6 +80,7 @@ export function SharedCollectionCover({
 
 const styles = StyleSheet.create({
   cover: { flexDirection: 'row', gap: spacing.xxs, aspectRatio: 1.6 },
+  squareCover: { aspectRatio: 1 },
   poster: { flex: 1, borderRadius: 0 },
   text: { padding: spacing.md, paddingRight: PLAY_INDICATOR_CLEARANCE },
 });

@@ -3,7 +3,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { renderScreen } from '@/app/__tests__/support/renderScreen';
 import { pressButton, pressControl } from '@/app/__tests__/support/userActions';
 import { buildClip } from '@/src/db/__tests__/support/clipFactory';
-import { video } from '@/src/device/phone/__tests__/support/mockMediaModules';
 import {
   createTestAccountServices,
   type TestServicesOptions,

@@ -2,12 +2,6 @@ import { QueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 
 import {
-  buildFeedPage,
-  buildSharedClip,
-  buildSharedCollection,
-  buildStory,
-} from './support/socialFactories';
-import {
   removeCachedContent,
   removeCachedPeer,
   removeCachedStoryClip,
@@ -16,6 +10,12 @@ import {
 import { flattenFeedPages, getFeedItemContent } from '../feedItems';
 import { socialKeys } from '../queryKeys';
 import type { FeedPages, SharedCollectionDetail, Story } from '../types';
+import {
+  buildFeedPage,
+  buildSharedClip,
+  buildSharedCollection,
+  buildStory,
+} from './support/socialFactories';
 
 const FEED_KEY = [...socialKeys.feeds, {}];
 const COLLECTION_KEY = [...socialKeys.collections, 'collection-1'];

@@ -1,5 +1,5 @@
-import { buildSharedClip } from './support/socialFactories';
 import { applyReaction } from '../reactions';
+import { buildSharedClip } from './support/socialFactories';
 
 const likedClip = buildSharedClip({
   viewerReaction: 'like',

@@ -1,5 +1,5 @@
-import { buildSharedClip, buildStory } from './support/socialFactories';
 import { computeStorySegments, omitExpiredStories } from '../stories';
+import { buildSharedClip, buildStory } from './support/socialFactories';
 
 test.each([
   ['2026-03-15T17:59:59Z', 1],
