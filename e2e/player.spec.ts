@@ -5,6 +5,7 @@ import { importVideos } from './support/importVideos';
 import { openTab } from './support/navigation';
 import {
   chooseMenuAction,
+  dragBy,
   expectPlaying,
   getPlaybackTime,
   getVideoSurface,
@@ -94,6 +95,18 @@ test('reviews form at quarter speed and frame by frame', async ({ phone }) => {
   await phone.getByRole('button', { name: 'Next frame' }).click();
 
   expect((await getPlaybackTime(phone)) - previousFrameTime).toBeCloseTo(0.0333, 3);
+});
+
+test('a scrub that drifts upward does not turn the page', async ({ phone }) => {
+  await importSession(phone, 2);
+  await openClip(phone);
+  await expectPlaying(phone);
+  await pausePlayback(phone);
+
+  await dragBy(phone.getByRole('slider', { name: 'Playback position' }), { x: 150, y: -200 });
+
+  await expect.poll(() => getPlaybackTime(phone)).toBeCloseTo(5.95, 2);
+  await expect(phone.getByText('1 of 2')).toBeVisible();
 });
 
 test('the mute choice survives a restart', async ({ phone }) => {

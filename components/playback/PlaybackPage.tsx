@@ -54,10 +54,17 @@ export function PlaybackPage(props: PlaybackPageProps): ReactElement {
   useEffect(() => controller.setPlaying(isPlaying), [controller, isPlaying]);
 
   useEffect(() => {
-    if (isActive) return onActivate(controller);
+    if (!isActive) return;
+    onActivate(controller);
+    // A preload may have failed for a reason that has since passed.
+    controller.retryIfUnavailable();
+  }, [controller, isActive, onActivate]);
+
+  useEffect(() => {
+    if (isActive) return;
     const timer = setTimeout(() => controller.seekTo(0), REWIND_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [controller, isActive, onActivate]);
+  }, [controller, isActive]);
 
   useEffect(
     () =>

@@ -6,11 +6,11 @@ interface ScrubCallbacks {
   onMove: (x: number) => void;
 }
 
-/** Activates on the first movement, before the pager's vertical pan can. */
+/** Activates on the first movement, which cancels the pager's vertical pan. */
 export function createScrubGesture({ onScrubbingChange, onMove }: ScrubCallbacks): PanGesture {
   return Gesture.Pan()
     .runOnJS(true)
-    .minDistance(0)
+    .minDistance(1)
     .onBegin(({ x }) => {
       onScrubbingChange(true);
       onMove(x);
