@@ -23,7 +23,7 @@ async function storeVideo(
 /**
  * Writes the files of `clip`, then commits `writeRow`, and returns the size of the video copy that
  * it kept. If any step fails, no row changes and no new file remains. Creating the thumbnail also
- * proves that the video decodes.
+ * proves that the video decodes. The commit is silent: the batch notifies the database's subscribers.
  */
 export async function attachVideo(
   dependencies: ImportDependencies,
@@ -42,8 +42,9 @@ export async function attachVideo(
     const thumbnailPath = await createClipThumbnail(dependencies, clip, video);
     newPaths.push(thumbnailPath);
     const fields = { localAssetId, localFilePath, thumbnailPath };
-    await database.runTransaction((transaction) =>
-      writeRow(transaction, { ...fields, localAvailability: 'available' }),
+    await database.runTransaction(
+      (transaction) => writeRow(transaction, { ...fields, localAvailability: 'available' }),
+      { isSilent: true },
     );
   } catch (error) {
     await deleteOrphanedFiles(device, difference(newPaths, oldPaths));

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { throttle } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { sortClipIdsByRecordingTime } from '@/src/db/repositories/localVideoRepository';
@@ -37,6 +38,9 @@ export interface ImportService {
   start(): () => void;
 }
 
+/** Each notification makes every open screen query and render again, which would dominate a batch. */
+const NOTIFICATION_INTERVAL_MS = 2000;
+
 function describePickerFailure(error: unknown): ImportResult {
   if (error instanceof StorageFullError) {
     return { ...createEmptyResult(), interruption: 'storageFull' };
@@ -57,6 +61,11 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
   }));
   // A batch and the monitor both link assets to clips, so they take turns.
   const linkMutex = new Mutex();
+  const scheduleNotification = throttle(
+    () => database.notifySubscribers(),
+    NOTIFICATION_INTERVAL_MS,
+    { edges: ['trailing'] },
+  );
   let abortController = new AbortController();
 
   function importBatch<Video>(
@@ -68,13 +77,19 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
       (video) => async () => importVideo(dependencies, await describeVideo(video)),
     );
     return linkMutex.runExclusive(async () => {
-      const onProgress = (progress: ImportProgress): void => store.setState({ progress });
-      const result = await runImportBatch(device, tasks, { signal, onProgress });
+      const result = await runImportBatch(device, tasks, { signal, onProgress: publishProgress });
       store.setState({ progress: null });
+      scheduleNotification.cancel();
+      database.notifySubscribers();
       // Batch tagging carries values from one set to the next, so it needs the order of the workout.
       const importedClipIds = await sortClipIdsByRecordingTime(database, result.importedClipIds);
       return publishResult({ ...result, importedClipIds });
     });
+  }
+
+  function publishProgress(progress: ImportProgress | null): void {
+    store.setState({ progress });
+    scheduleNotification();
   }
 
   function publishResult(result: ImportResult): ImportResult {

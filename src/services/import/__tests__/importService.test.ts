@@ -78,6 +78,14 @@ describe('storage', () => {
   });
 });
 
+it("notifies the database's subscribers once for a quick batch", async () => {
+  const { device, database, pickAssets } = await createImportFixture();
+  const listener = jest.fn();
+  database.subscribe(listener);
+  await pickAssets(device.addAsset(), device.addAsset(), device.addAsset());
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
 describe('failures', () => {
   it('imports 11 of 12 videos when one is in iCloud and the phone is offline', async () => {
     const { device, importAllAssets } = await createImportFixture({ network: 'offline' });
