@@ -88,6 +88,7 @@ test('a shared collection is one feed card, which gains a clip after confirmatio
   phone,
   openPhone,
 }) => {
+  test.slow(true, 'Two videos are uploaded and processed in sequence');
   const friendPhone = await openPhone(await createFriend(user, 'Maya'));
   await importVideos(phone, VIDEOS);
   await openClip(phone);
