@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { renderAsync } from '@testing-library/react-native';
+import { configure, renderAsync } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
 import { Text } from 'react-native';
 
@@ -13,6 +13,9 @@ import type { AccountServices } from '@/src/services/account/accountServices';
 import type { AppServices } from '@/src/services/appServices';
 import { dialogStore } from '@/src/store/dialogStore';
 import { dismissToast } from '@/src/store/toastStore';
+
+// On a cold cache, transforming React Native's lazy modules outlasts the default timeout of 1 s.
+configure({ asyncUtilTimeout: 15_000 });
 
 const Stack = createNativeStackNavigator();
 
