@@ -7,6 +7,7 @@ from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory, create_access_token
 from dev.push import InMemoryPushSender
+from tests.redis_proxy import RedisProxy
 
 
 class OnCommitAPIClient(APIClient):
@@ -63,3 +64,11 @@ def sent_pushes():
     """The PushSender's messages, as (user id, title, body) tuples."""
     InMemoryPushSender.messages.clear()
     return InMemoryPushSender.messages
+
+
+@pytest.fixture
+async def redis_proxy(settings):
+    proxy = RedisProxy(settings.REDIS_URL)
+    await proxy.start_forwarding()
+    yield proxy
+    await proxy.stop_forwarding()

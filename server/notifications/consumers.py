@@ -1,4 +1,5 @@
 import asyncio
+import logging
 from typing import Any
 from uuid import UUID
 
@@ -6,6 +7,7 @@ from channels.db import database_sync_to_async
 from channels.exceptions import DenyConnection
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.utils import timezone
+from redis import RedisError
 
 from accounts.authentication import authenticate_access_token
 from common.errors import ApiError
@@ -13,7 +15,10 @@ from common.exception_handler import convert_exception
 from common.validation import validate_input
 from notifications.client_messages import dispatch_message, parse_message
 from notifications.events import encode_message, get_session_group, get_user_group
+from notifications.redis_monitor import RedisMonitor
 from notifications.websocket import AuthMessageSerializer
+
+logger = logging.getLogger(__name__)
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 
@@ -25,18 +30,35 @@ CLOSE_CODE_TRY_AGAIN_LATER = 4503
 class EventConsumer(AsyncWebsocketConsumer):
     """The /ws endpoint. The token is in the first message, because proxies log URLs."""
 
-    session_id: UUID | None = None
-    timeout_task: asyncio.Task[None] | None = None
-    is_closing = False
+    def __init__(self, redis_monitor: RedisMonitor) -> None:
+        super().__init__()
+        self.redis_monitor = redis_monitor
+        self.session_id: UUID | None = None
+        self.background_tasks: list[asyncio.Task[None]] = []
+        self.is_closing = False
+
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            self.redis_outage = await self.redis_monitor.watch_for_outage()
+        except RedisError:
+            await send({"type": "websocket.close", "code": CLOSE_CODE_TRY_AGAIN_LATER})
+            return
+        try:
+            await super().__call__(scope, receive, send)
+        except RedisError as error:
+            logger.warning("Failed to update the subscriptions of a WebSocket: %s", error)
+        finally:
+            for task in self.background_tasks:
+                task.cancel()
 
     async def connect(self) -> None:
         if self.scope["path"] != "/ws":
             raise DenyConnection
         await self.accept()
-        self.timeout_task = asyncio.create_task(self.close_after_authentication_timeout())
-
-    async def disconnect(self, code: int) -> None:
-        self.cancel_authentication_timeout()
+        self.background_tasks = [
+            asyncio.create_task(self.close_after_authentication_timeout()),
+            asyncio.create_task(self.close_on_redis_outage()),
+        ]
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         try:
@@ -63,7 +85,6 @@ class EventConsumer(AsyncWebsocketConsumer):
         for group in self.groups:
             await self.channel_layer.group_add(group, self.channel_name)
         self.session_id = session.id
-        self.cancel_authentication_timeout()
         await self.send_text(encode_message({"type": "ready", "serverTime": timezone.now()}))
 
     async def send_error(self, error: ApiError) -> None:
@@ -81,11 +102,13 @@ class EventConsumer(AsyncWebsocketConsumer):
 
     async def close_after_authentication_timeout(self) -> None:
         await asyncio.sleep(AUTHENTICATION_TIMEOUT_SECONDS)
-        await self.close_connection(CLOSE_CODE_AUTHENTICATION_TIMEOUT)
+        if self.session_id is None:
+            await self.close_connection(CLOSE_CODE_AUTHENTICATION_TIMEOUT)
 
-    def cancel_authentication_timeout(self) -> None:
-        if self.timeout_task:
-            self.timeout_task.cancel()
+    async def close_on_redis_outage(self) -> None:
+        """A disconnected app polls, and refetches when it reconnects, so it misses no change."""
+        await asyncio.shield(self.redis_outage)
+        await self.close_connection(CLOSE_CODE_TRY_AGAIN_LATER)
 
     async def send_text(self, text: str) -> None:
         # Events can arrive during the closing handshake, when the server rejects further frames.

@@ -1,15 +1,20 @@
 from datetime import UTC, datetime
 
 import pytest
-from channels.db import aclose_old_connections, database_sync_to_async
+from channels.db import database_sync_to_async
 from channels.testing import WebsocketCommunicator
 
 from accounts.models import DeviceSession
 from accounts.services.deletion import delete_account
 from accounts.services.sessions import sign_out, start_session
 from accounts.tests.factories import UserFactory
-from notifications.consumers import EventConsumer
 from notifications.events import send_event
+from notifications.tests.sockets import (
+    TIMEOUT_SECONDS,
+    exchange_message,
+    receive_frame,
+    receive_message,
+)
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
@@ -23,36 +28,8 @@ def session(user, time_machine):
 
 
 @pytest.fixture
-async def open_socket():
-    sockets = []
-
-    async def connect_socket(access_token=None):
-        socket = WebsocketCommunicator(EventConsumer.as_asgi(), "/ws")
-        sockets.append(socket)
-        await socket.connect(timeout=10)
-        if access_token:
-            await exchange_message(socket, {"type": "auth", "token": access_token})
-        return socket
-
-    yield connect_socket
-    for socket in sockets:
-        await socket.disconnect(timeout=10)
-    # The communicator disables connection cleanup, and an open connection blocks database teardown.
-    await aclose_old_connections()
-
-
-@pytest.fixture
 async def socket(open_socket, session):
     return await open_socket(session.access_token)
-
-
-async def receive_message(socket):
-    return await socket.receive_json_from(timeout=10)
-
-
-async def exchange_message(socket, message):
-    await socket.send_json_to(message)
-    return await receive_message(socket)
 
 
 async def test_answers_authentication_with_the_server_time(open_socket, session):
@@ -69,10 +46,10 @@ async def test_answers_ping_with_pong(socket):
     assert reply == {"type": "pong", "serverTime": "2026-03-14T12:00:00Z"}
 
 
-async def test_rejects_another_path():
-    socket = WebsocketCommunicator(EventConsumer.as_asgi(), "/other")
+async def test_rejects_another_path(application):
+    socket = WebsocketCommunicator(application, "/other")
 
-    is_connected, _ = await socket.connect(timeout=10)
+    is_connected, _ = await socket.connect(TIMEOUT_SECONDS)
 
     assert is_connected is False
 
@@ -85,7 +62,7 @@ async def test_closes_without_valid_authentication(open_socket, message, expecte
     socket = await open_socket()
 
     assert (await exchange_message(socket, message))["code"] == expected_code
-    assert await socket.receive_output(timeout=10) == UNAUTHORIZED_CLOSE
+    assert await receive_frame(socket) == UNAUTHORIZED_CLOSE
 
 
 async def test_closes_after_the_authentication_timeout(open_socket, monkeypatch):
@@ -93,7 +70,7 @@ async def test_closes_after_the_authentication_timeout(open_socket, monkeypatch)
 
     socket = await open_socket()
 
-    assert await socket.receive_output(timeout=10) == {"type": "websocket.close", "code": 4408}
+    assert await receive_frame(socket) == {"type": "websocket.close", "code": 4408}
 
 
 @pytest.mark.parametrize(
@@ -144,7 +121,7 @@ async def test_does_not_deliver_another_users_event(socket, user):
 async def test_sign_out_closes_the_devices_socket(socket, session):
     await database_sync_to_async(sign_out)(refresh_token=session.refresh_token)
 
-    assert await socket.receive_output(timeout=10) == UNAUTHORIZED_CLOSE
+    assert await receive_frame(socket) == UNAUTHORIZED_CLOSE
 
 
 async def test_sign_out_on_another_device_leaves_the_socket_open(socket, user):
@@ -158,11 +135,11 @@ async def test_sign_out_on_another_device_leaves_the_socket_open(socket, user):
 async def test_account_deletion_closes_the_socket(socket, user):
     await database_sync_to_async(delete_account)(user)
 
-    assert await socket.receive_output(timeout=10) == UNAUTHORIZED_CLOSE
+    assert await receive_frame(socket) == UNAUTHORIZED_CLOSE
 
 
 async def test_a_heartbeat_detects_a_lost_revocation_event(socket):
     await DeviceSession.objects.all().adelete()
 
     assert (await exchange_message(socket, {"type": "ping"}))["code"] == "invalid_token"
-    assert await socket.receive_output(timeout=10) == UNAUTHORIZED_CLOSE
+    assert await receive_frame(socket) == UNAUTHORIZED_CLOSE
