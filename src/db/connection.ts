@@ -83,10 +83,6 @@ export function createDatabase(
   const listeners = new Set<() => void>();
   const unlocked = createQueryable((sql, parameters = []) => driver.getAllAsync(sql, parameters));
 
-  function notifyListeners(): void {
-    notifySubscribers();
-  }
-
   function runExclusive<Result>(operation: () => Promise<Result>): Promise<Result> {
     return mutex.runExclusive(async () => {
       try {
@@ -95,7 +91,7 @@ export function createDatabase(
         const replacement = await replaceDriver?.(driver, error);
         if (replacement) {
           driver = replacement;
-          notifyListeners();
+          notifySubscribers();
         }
         throw error;
       }
@@ -121,7 +117,7 @@ export function createDatabase(
         },
       };
       const result = await runExclusive(() => runAtomically(driver, () => operation(transaction)));
-      if (changedRowCount > 0 && !isSilent) notifyListeners();
+      if (changedRowCount > 0 && !isSilent) notifySubscribers();
       return result;
     },
 

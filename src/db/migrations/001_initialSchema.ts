@@ -46,6 +46,8 @@ CREATE INDEX clips_by_fingerprint ON clips (fingerprint);
 CREATE INDEX clips_by_local_asset ON clips (local_asset_id);
 CREATE INDEX clips_by_backup_state ON clips (backup_state, session_date, recorded_at, id);
 CREATE INDEX shared_clips_by_backup_state ON clips (backup_state) WHERE shared = 1;
+CREATE INDEX unavailable_queued_clips ON clips (backup_state)
+  WHERE backup_state = 'queued' AND local_availability != 'available';
 CREATE INDEX local_only_clips ON clips (recorded_at) WHERE exists_on_server = 0;
 CREATE INDEX clips_by_availability ON clips (local_availability, is_thumbnail_stale);
 
