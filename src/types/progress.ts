@@ -13,6 +13,12 @@ export interface ExerciseSummary extends Exercise {
   bestClip: Clip;
 }
 
+/** The part of a clip that records and charts are computed from. */
+export interface ExerciseSet extends Pick<Clip, 'sessionDate' | 'reps' | 'isPR'> {
+  clipId: string;
+  weightKg: number | null;
+}
+
 /** `oneRepMax` measures sets with a weight, in kilograms; `reps` measures sets without one. */
 export type ProgressMetric = 'oneRepMax' | 'reps';
 

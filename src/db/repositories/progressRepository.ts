@@ -4,12 +4,7 @@ import type { Queryable } from '@/src/db/connection';
 import { findClipsByIds } from '@/src/db/repositories/clipRepository';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
 import type { Clip } from '@/src/types/library';
-import type {
-  Exercise,
-  ExerciseSummary,
-  ProgressMetric,
-  ProgressPoint,
-} from '@/src/types/progress';
+import type { Exercise, ExerciseSet, ExerciseSummary } from '@/src/types/progress';
 
 interface ExerciseRow extends Exercise {
   latestSessionDate: string;
@@ -25,14 +20,6 @@ const TAGGED_CLIPS = 'clip_tags CROSS JOIN clips ON clips.id = clip_tags.clip_id
 
 /** Breaks every tie: a record belongs to the clip that set it first. */
 const EARLIEST_FIRST = 'session_date, recorded_at, clips.id';
-
-/** Each expression is NULL for a set that the metric leaves out. */
-const METRIC_EXPRESSIONS: Record<ProgressMetric, string> = {
-  // Epley's formula, which overestimates beyond 12 reps.
-  oneRepMax:
-    'CASE WHEN reps = 1 THEN weight_kg WHEN reps <= 12 THEN weight_kg * (1 + reps / 30.0) END',
-  reps: 'CASE WHEN weight_kg IS NULL THEN reps END',
-};
 
 /** Lists the tags that have clips, most recently trained first. */
 export async function listExerciseSummaries(queryable: Queryable): Promise<ExerciseSummary[]> {
@@ -56,46 +43,18 @@ export async function listExerciseSummaries(queryable: Queryable): Promise<Exerc
   });
 }
 
-/** Returns the heaviest clip for each rep count, in ascending order of reps. */
-export async function listRepRecords(queryable: Queryable, tagId: string): Promise<Clip[]> {
-  const clipIds = await selectIds(
-    queryable,
-    `SELECT id FROM (
-       SELECT clips.id, reps,
-         row_number() OVER (PARTITION BY reps ORDER BY weight_kg DESC, ${EARLIEST_FIRST}) AS rank
-       FROM ${TAGGED_CLIPS} WHERE tag_id = ? AND reps IS NOT NULL AND weight_kg IS NOT NULL
-     ) WHERE rank = 1 ORDER BY reps`,
-    [tagId],
-  );
-  return findClipsByIds(queryable, clipIds);
-}
-
-/** Returns each session's best set by `metric`, oldest first. */
-export async function listProgressPoints(
+/** Returns one narrow row for each clip of the tag, oldest first. */
+export async function listExerciseSets(
   queryable: Queryable,
   tagId: string,
-  metric: ProgressMetric,
-): Promise<ProgressPoint[]> {
-  const value = METRIC_EXPRESSIONS[metric];
-  const rows = await queryable.getAll<Omit<ProgressPoint, 'isPR'> & { isPR: number }>(
-    `SELECT sessionDate, value, clipId, isPR FROM (
-       SELECT session_date AS sessionDate, ${value} AS value, clips.id AS clipId, is_pr AS isPR,
-         row_number() OVER (PARTITION BY session_date ORDER BY ${value} DESC, ${EARLIEST_FIRST}) AS rank
-       FROM ${TAGGED_CLIPS} WHERE tag_id = ? AND ${value} IS NOT NULL
-     ) WHERE rank = 1 ORDER BY sessionDate`,
+): Promise<ExerciseSet[]> {
+  const rows = await queryable.getAll<Omit<ExerciseSet, 'isPR'> & { isPR: number }>(
+    `SELECT clips.id AS clipId, session_date AS sessionDate, weight_kg AS weightKg, reps,
+       is_pr AS isPR
+     FROM ${TAGGED_CLIPS} WHERE tag_id = ? ORDER BY ${EARLIEST_FIRST}`,
     [tagId],
   );
   return rows.map((row) => ({ ...row, isPR: row.isPR === 1 }));
-}
-
-/** Returns the ids of the clips marked as PR, oldest first. */
-export function listPersonalRecordIds(queryable: Queryable, tagId: string): Promise<string[]> {
-  return selectIds(
-    queryable,
-    `SELECT clips.id FROM clips CROSS JOIN clip_tags ON clip_tags.clip_id = clips.id
-     WHERE is_pr = 1 AND tag_id = ? ORDER BY ${EARLIEST_FIRST}`,
-    [tagId],
-  );
 }
 
 /**
@@ -134,18 +93,4 @@ export function findExercise(queryable: Queryable, tagId: string): Promise<Exerc
      FROM tags JOIN clip_tags ON tag_id = tags.id WHERE tags.id = ? GROUP BY tags.id`,
     [tagId],
   );
-}
-
-export async function listRecentClips(
-  queryable: Queryable,
-  tagId: string,
-  limit: number,
-): Promise<Clip[]> {
-  const clipIds = await selectIds(
-    queryable,
-    `SELECT clips.id FROM ${TAGGED_CLIPS} WHERE tag_id = ?
-     ORDER BY session_date DESC, recorded_at DESC, clips.id DESC LIMIT ?`,
-    [tagId, limit],
-  );
-  return findClipsByIds(queryable, clipIds);
 }

@@ -3,15 +3,10 @@ import { orderBy } from 'es-toolkit';
 import type { Queryable } from '@/src/db/connection';
 import { findClipById, findClipsByIds } from '@/src/db/repositories/clipRepository';
 import { findComparableClipId } from '@/src/db/repositories/playerRepository';
-import {
-  findExercise,
-  listPersonalRecordIds,
-  listProgressPoints,
-  listRecentClips,
-  listRepRecords,
-} from '@/src/db/repositories/progressRepository';
+import { findExercise, listExerciseSets } from '@/src/db/repositories/progressRepository';
+import { buildProgressSeries, selectRepRecords } from '@/src/services/progress/bestSets';
 import type { Clip } from '@/src/types/library';
-import type { Exercise, ProgressPoint, ProgressSeries } from '@/src/types/progress';
+import type { Exercise, ProgressSeries } from '@/src/types/progress';
 import {
   selectPrimaryMetric,
   selectTransformation,
@@ -49,12 +44,9 @@ async function findComparisonPair(
   return referenceClip ? { clip, referenceClip } : null;
 }
 
-function listBestClips(queryable: Queryable, points: ProgressPoint[]): Promise<Clip[]> {
-  const bestPoints = orderBy(points, ['value'], ['desc']).slice(0, BEST_SET_COUNT);
-  return findClipsByIds(
-    queryable,
-    bestPoints.map((point) => point.clipId),
-  );
+function findClips(queryable: Queryable, sets: readonly { clipId: string }[]): Promise<Clip[]> {
+  const clipIds = sets.map((set) => set.clipId);
+  return findClipsByIds(queryable, clipIds);
 }
 
 /** Returns null if the tag has no clips, or was deleted. */
@@ -64,20 +56,19 @@ export async function loadExerciseProgress(
 ): Promise<ExerciseProgress | null> {
   const exercise = await findExercise(queryable, tagId);
   if (!exercise) return null;
-  const series = {
-    oneRepMax: await listProgressPoints(queryable, tagId, 'oneRepMax'),
-    reps: await listProgressPoints(queryable, tagId, 'reps'),
-  };
+  const sets = await listExerciseSets(queryable, tagId);
+  const series = buildProgressSeries(sets);
   const points = series[selectPrimaryMetric(series)];
-  const recentClips = await listRecentClips(queryable, tagId, RECENT_CLIP_COUNT);
-  const latestClipId = points.at(-1)?.clipId ?? recentClips[0]?.id;
+  const bestUnweightedPoints = orderBy(series.reps, ['value'], ['desc']).slice(0, BEST_SET_COUNT);
+  const latestClipId = (points.at(-1) ?? sets.at(-1))?.clipId;
+  const personalRecordIds = sets.filter((set) => set.isPR).map((set) => set.clipId);
   return {
     ...exercise,
     series,
-    repRecords: await listRepRecords(queryable, tagId),
-    bestUnweightedClips: await listBestClips(queryable, series.reps),
-    recentClips,
+    repRecords: await findClips(queryable, selectRepRecords(sets)),
+    bestUnweightedClips: await findClips(queryable, bestUnweightedPoints),
+    recentClips: await findClips(queryable, sets.slice(-RECENT_CLIP_COUNT).reverse()),
     comparison: await findComparisonPair(queryable, tagId, latestClipId),
-    transformation: selectTransformation(await listPersonalRecordIds(queryable, tagId), points),
+    transformation: selectTransformation(personalRecordIds, points),
   };
 }
