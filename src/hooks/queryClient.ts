@@ -50,10 +50,8 @@ export function refetchLibraryOnWrite(queryClient: QueryClient, database: Databa
   return database.subscribe(
     coalesceCalls(async () => {
       // Waits for the running fetches, which may have read their rows before the write.
-      await queryClient.refetchQueries(
-        { ...filters, fetchStatus: 'fetching' },
-        { cancelRefetch: false },
-      );
+      const queries = queryClient.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' });
+      await Promise.allSettled(queries.map((query) => query.promise));
       await queryClient.invalidateQueries(filters);
     }),
   );

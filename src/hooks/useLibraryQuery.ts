@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useQuery,
   type QueryKey,
@@ -24,4 +25,16 @@ export function useLibraryQuery<Data>(
     queryKey: [LIBRARY_QUERY_KEY, ...key],
     queryFn: () => readData(database),
   });
+}
+
+/**
+ * Defers its refetch while the screen is covered or in a hidden tab, since all queries share one
+ * connection. The screen regains focus with stale data, so no form may start from it.
+ */
+export function useFocusedLibraryQuery<Data>(
+  key: QueryKey,
+  readData: (database: Queryable) => Promise<Data>,
+  options?: Omit<UseQueryOptions<Data>, 'queryKey' | 'queryFn' | 'enabled'>,
+): UseQueryResult<Data> {
+  return useLibraryQuery(key, readData, { ...options, enabled: useIsFocused() });
 }

@@ -23,3 +23,18 @@ test("a write during a query's first fetch reaches that query", async () => {
   await waitFor(() => expect(observer.getCurrentResult().data).toEqual(['late-clip']));
   unsubscribe();
 });
+
+test('a write during the fetch of a disabled query leaves that query invalidated', async () => {
+  const database = await createTestDatabase();
+  const queryClient = createQueryClient({ reportError: jest.fn() });
+  refetchLibraryOnWrite(queryClient, database);
+  const queryKey = [LIBRARY_QUERY_KEY];
+  const queryFn = () => insertTestClip(database);
+  const observer = new QueryObserver(queryClient, { queryKey, queryFn, enabled: false });
+  const unsubscribe = observer.subscribe(jest.fn());
+
+  await observer.refetch();
+
+  await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
+  unsubscribe();
+});

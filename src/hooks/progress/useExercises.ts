@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listExerciseSummaries } from '@/src/db/repositories/progressRepository';
-import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
+import { useFocusedLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import {
   loadExerciseProgress,
   type ExerciseProgress,
@@ -9,11 +9,11 @@ import {
 import type { ExerciseSummary } from '@/src/types/progress';
 
 export function useExercises(): UseQueryResult<ExerciseSummary[]> {
-  return useLibraryQuery(['exercises'], listExerciseSummaries);
+  return useFocusedLibraryQuery(['exercises'], listExerciseSummaries);
 }
 
 export function useExerciseProgress(tagId: string): UseQueryResult<ExerciseProgress | null> {
-  return useLibraryQuery(['exerciseProgress', tagId], (database) =>
+  return useFocusedLibraryQuery(['exerciseProgress', tagId], (database) =>
     loadExerciseProgress(database, tagId),
   );
 }
