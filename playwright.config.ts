@@ -3,6 +3,12 @@ import which from 'which';
 
 import { API_URL, PREVIEW_URL } from './e2e/support/stackConfig';
 
+// The headless shell needs half the CPU time of the full browser.
+const executablePath =
+  process.env.CHROMIUM_PATH ??
+  which.sync('chromium-headless-shell', { nothrow: true }) ??
+  which.sync('chromium');
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -26,6 +32,6 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+    launchOptions: { executablePath },
   },
 });
