@@ -10,6 +10,7 @@ import { clampToRange, getAdjacentFrameTime } from '@/src/utils/playback';
 /** Reading a player's position blocks on the main thread on Android, so it is done sparingly. */
 const DRIFT_CHECK_INTERVAL_MS = 150;
 const DRIFT_TOLERANCE_SEC = 0.02;
+const HELD_DRIFT_TOLERANCE_SEC = 0.05;
 /** Smaller drift is removed by a change of speed over `CATCH_UP_SEC`, because a seek stutters. */
 const DRIFT_SEEK_THRESHOLD_SEC = 0.5;
 const CATCH_UP_SEC = 0.3;
@@ -97,10 +98,25 @@ export function createComparisonController(
     return !controllers.some((controller) => isWaiting(controller.store.getState()));
   }
 
+  /** Positive when the follower is ahead. */
+  function measureDrift(): number {
+    return follower.player.currentTime - followerShiftSec - leader.player.currentTime;
+  }
+
+  /** A held clip has run on for as long as the other's stall took to be reported. */
+  function rewindHeldClip(): void {
+    const driftSec = measureDrift();
+    const controllerAhead = driftSec > 0 ? follower : leader;
+    const areBothLoaded = controllers.every((controller) => controller.store.getState().isLoaded);
+    const isHeld = areBothLoaded && !isWaiting(controllerAhead.store.getState());
+    if (isHeld && Math.abs(driftSec) > HELD_DRIFT_TOLERANCE_SEC) {
+      controllerAhead.seekTo(controllerAhead.player.currentTime - Math.abs(driftSec));
+    }
+  }
+
   function correctDrift(): void {
-    const leaderTimeSec = leader.player.currentTime;
-    const driftSec = follower.player.currentTime - followerShiftSec - leaderTimeSec;
-    if (Math.abs(driftSec) > DRIFT_SEEK_THRESHOLD_SEC) return seekTo(leaderTimeSec);
+    const driftSec = measureDrift();
+    if (Math.abs(driftSec) > DRIFT_SEEK_THRESHOLD_SEC) return seekTo(leader.player.currentTime);
     const correction = Math.abs(driftSec) > DRIFT_TOLERANCE_SEC ? driftSec / CATCH_UP_SEC : 0;
     follower.setRate(clamp(settings.rate - correction, settings.rate * 0.5, settings.rate * 1.5));
   }
@@ -122,6 +138,7 @@ export function createComparisonController(
     if (isWaiting(state) === isWaiting(previousState)) return;
     if (areBothReady()) isRepositioning = false;
     applyPlaying();
+    if (settings.isPlaying && !areBothReady()) rewindHeldClip();
   }
 
   function start(): () => void {

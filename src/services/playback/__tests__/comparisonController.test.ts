@@ -79,6 +79,15 @@ describe('drift correction', () => {
     expect(getTimes()).toEqual([2, 5]);
   });
 
+  it('rewinds a clip that ran on while the other stalled', async () => {
+    const { comparison, leader, follower, getTimes } = await startComparison();
+    comparison.setPlaying(true);
+    leader.player.currentTime = 2.25;
+    follower.player.currentTime = 5;
+    follower.player.emitStatus('loading');
+    expect(getTimes()).toEqual([2, 5]);
+  });
+
   it('removes the remaining drift on pause', async () => {
     const { comparison, leader, follower, getTimes } = await startComparison();
     comparison.setPlaying(true);
