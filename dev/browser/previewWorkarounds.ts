@@ -3,6 +3,8 @@ import '@/dev/browser/preview.css';
 import { pull } from 'es-toolkit';
 import { BackHandler, TextInput } from 'react-native';
 
+import { mapWheelToSwipe } from '@/dev/browser/mapWheelToSwipe';
+
 /** BottomSheetTextInput calls this method on blur; react-native-web has only its former name. */
 function aliasFocusedInputGetter(): void {
   const { currentlyFocusedField } = TextInput.State as { currentlyFocusedField: unknown };
@@ -55,4 +57,5 @@ export function installPreviewWorkarounds(): void {
   addScrollableNodeGetter();
   ignoreInterruptedPlayback();
   mapEscapeToBackButton();
+  mapWheelToSwipe();
 }
