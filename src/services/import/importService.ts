@@ -38,7 +38,7 @@ export interface ImportService {
   start(): () => void;
 }
 
-/** Each notification makes every open screen query and render again, which would dominate a batch. */
+/** Each notification makes every open screen and background service query again. */
 const NOTIFICATION_INTERVAL_MS = 2000;
 
 function describePickerFailure(error: unknown): ImportResult {
