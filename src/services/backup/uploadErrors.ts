@@ -29,5 +29,7 @@ export function isPermanentRejection(error: unknown): boolean {
 
 /** Without the API no clip can upload, so this counts as being offline and not against one clip. */
 export function isApiUnreachable(error: unknown): boolean {
-  return error instanceof NetworkError || (error instanceof ApiError && error.status === 401);
+  if (error instanceof ApiError)
+    return error.status === 401 || error.code === 'service_unavailable';
+  return error instanceof NetworkError;
 }

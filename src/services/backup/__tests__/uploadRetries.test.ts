@@ -110,6 +110,17 @@ test('uploads resume by themselves after a long outage of the API', async () => 
   expect((await getClip(clipId))?.backupState).toBe('backedUp');
 });
 
+test('an outage of the server database uses no attempt', async () => {
+  const { server, services, addClip, getClip } = await createBackupFixture();
+  server.overrides.set('GET /sync', createErrorReply(503, 'service_unavailable'));
+  const clipId = await addClip();
+
+  services.uploadQueue.start();
+  await advanceSeconds(3600);
+
+  expect((await getClip(clipId))?.backupState).toBe('queued');
+});
+
 test.each([
   { hasArrived: true, expectedUploadCount: 0 },
   { hasArrived: false, expectedUploadCount: 1 },
