@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useQueries,
   useQuery,
@@ -5,18 +6,21 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { Queryable } from '@/src/db/connection';
 import { listPageClips } from '@/src/db/repositories/clipPageRepository';
 import { LIBRARY_QUERY_KEY } from '@/src/hooks/useLibraryQuery';
 import { useAccountServices } from '@/src/hooks/useServices';
 import type { ClipPage } from '@/src/types/clipGrid';
 import type { Clip } from '@/src/types/library';
 
-function createPageQuery(database: Queryable, page: ClipPage): UseQueryOptions<Clip[]> {
-  return {
+/** A page waits for its screen's focus, as `useFocusedLibraryQuery` does. */
+function usePageQueryFactory(): (page: ClipPage) => UseQueryOptions<Clip[]> {
+  const { database } = useAccountServices();
+  const isFocused = useIsFocused();
+  return (page) => ({
     queryKey: [LIBRARY_QUERY_KEY, 'clipPage', page],
     queryFn: () => listPageClips(database, page),
-  };
+    enabled: isFocused,
+  });
 }
 
 /**
@@ -24,14 +28,14 @@ function createPageQuery(database: Queryable, page: ClipPage): UseQueryOptions<C
  * number of pages that a write refetches, however far the list has scrolled.
  */
 export function useClipPage(page: ClipPage): UseQueryResult<Clip[]> {
-  const { database } = useAccountServices();
-  return useQuery(createPageQuery(database, page));
+  const createPageQuery = usePageQueryFactory();
+  return useQuery(createPageQuery(page));
 }
 
 /** Keeps `pages` loaded without rendering on their changes, so that a row mounts with its clips. */
 export function usePreloadedClipPages(pages: readonly ClipPage[]): void {
-  const { database } = useAccountServices();
+  const createPageQuery = usePageQueryFactory();
   useQueries({
-    queries: pages.map((page) => ({ ...createPageQuery(database, page), notifyOnChangeProps: [] })),
+    queries: pages.map((page) => ({ ...createPageQuery(page), notifyOnChangeProps: [] })),
   });
 }

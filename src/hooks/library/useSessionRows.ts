@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { FIRST_SESSION_CURSOR, listSessionSizes } from '@/src/db/repositories/sessionRepository';
-import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
+import { useFocusedLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import type { ClipGridData } from '@/src/types/clipGrid';
 import { buildClipGridRows, findSessionRowIndex } from '@/src/utils/clipGridRows';
 
@@ -22,8 +22,9 @@ export function useSessionRows(targetDate: string | undefined): SessionRows {
     data: sessions,
     status,
     isFetching,
+    isPlaceholderData,
     refetch,
-  } = useLibraryQuery(
+  } = useFocusedLibraryQuery(
     ['sessionSizes', cursorDate],
     (database) => listSessionSizes(database, cursorDate, SESSIONS_PER_PAGE),
     { placeholderData: keepPreviousData },
@@ -45,7 +46,9 @@ export function useSessionRows(targetDate: string | undefined): SessionRows {
     status,
     refetch,
     targetIndex:
-      targetDate === undefined || isFetching ? null : findSessionRowIndex(rows, targetDate),
+      targetDate === undefined || isFetching || isPlaceholderData
+        ? null
+        : findSessionRowIndex(rows, targetDate),
     loadMoreRows() {
       const oldestDate = sessions?.at(-1)?.sessionDate;
       if (oldestDate !== undefined && oldestDate < cursorDate) setCursorDate(oldestDate);

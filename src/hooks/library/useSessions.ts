@@ -5,7 +5,7 @@ import {
   listRecentSessions,
   summarizeSession,
 } from '@/src/db/repositories/sessionRepository';
-import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
+import { useFocusedLibraryQuery, useLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import type { DayMarks } from '@/src/types/calendar';
 import type { RecentSession, SessionSummary } from '@/src/types/session';
 
@@ -18,7 +18,7 @@ export function useRecentSessions(): UseQueryResult<RecentSession[]> {
 }
 
 export function useSessionSummary(sessionDate: string): UseQueryResult<SessionSummary> {
-  return useLibraryQuery(['sessionSummary', sessionDate], (database) =>
+  return useFocusedLibraryQuery(['sessionSummary', sessionDate], (database) =>
     summarizeSession(database, sessionDate),
   );
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { countMatchingClips } from '@/src/db/repositories/searchRepository';
 import { usePreloadedClipPages } from '@/src/hooks/clips/useClipPage';
-import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
+import { useFocusedLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import type { ClipGridData } from '@/src/types/clipGrid';
 import type { SearchFilters } from '@/src/types/search';
 import { buildClipGridRows, CLIPS_PER_PAGE } from '@/src/utils/clipGridRows';
@@ -22,7 +22,7 @@ export function useSearchResults(filters: SearchFilters): SearchResults {
   usePreloadedClipPages([
     { source: { kind: 'search', filters }, offset: 0, limit: CLIPS_PER_PAGE },
   ]);
-  const { data, status, refetch } = useLibraryQuery(
+  const { data, status, refetch } = useFocusedLibraryQuery(
     ['searchCount', filters],
     async (database) => ({ filters, clipCount: await countMatchingClips(database, filters) }),
     { placeholderData: keepPreviousData },
