@@ -1,44 +1,25 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import {
-  PersistQueryClientProvider,
-  type PersistQueryClientProviderProps,
-} from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { createQueryClient, refetchLibraryOnWrite } from '@/src/hooks/queryClient';
+import { createPersistOptions } from '@/src/hooks/queryPersistence';
 import { ServicesContext } from '@/src/hooks/useServices';
 import { startNetworkServices, type AccountServices } from '@/src/services/account/accountServices';
 import { startReminderService } from '@/src/services/reminderService';
-import type { KeyValueStorage } from '@/src/store/persistedStore';
 
 interface AccountProviderProps {
   services: AccountServices;
   children: ReactNode;
 }
 
-function createPersistOptions(
-  storage: KeyValueStorage,
-): PersistQueryClientProviderProps['persistOptions'] {
-  return {
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache', throttleTime: 0 }),
-    maxAge: Infinity,
-    buster: Constants.expoConfig?.version,
-    dehydrateOptions: {
-      // A query whose refetch failed still has the data that Home shows offline.
-      shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && !!state.data,
-    },
-  };
-}
-
 /** Provides one user's services, query cache and theme, and runs the services while mounted. */
 export function AccountProvider({ services, children }: AccountProviderProps): ReactElement {
   const { crashReporter, database, preferencesStore, userId } = services;
   const [queryClient] = useState(() => createQueryClient(crashReporter));
-  const [persistOptions] = useState(() => createPersistOptions(services.storage));
+  const [persistOptions] = useState(() => createPersistOptions(services));
   const { themeName, isCrashReportingEnabled } = useStore(preferencesStore);
   const { isOnline } = useStore(services.connectivityStore);
   const { isForeground } = useStore(services.appStateStore);
