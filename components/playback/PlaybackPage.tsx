@@ -36,11 +36,14 @@ interface PlaybackPageProps {
   onTurnPage: (direction: StepDirection) => void;
   onActivate: (controller: PlaybackController) => void;
   onEnd: () => void;
+  /** Called when the clip can play, or has turned out to be unavailable. */
+  onBufferingEnd: () => void;
   onDecoderError: () => void;
 }
 
 export function PlaybackPage(props: PlaybackPageProps): ReactElement {
-  const { content, isActive, isSuspended, isLooping, rate, onActivate, onEnd } = props;
+  const { content, isActive, isSuspended, isLooping, rate } = props;
+  const { onActivate, onEnd, onBufferingEnd } = props;
   const controller = usePlaybackController(content.clip, props.onDecoderError);
   const isAvailable = useStore(controller.store, (state) => state.unavailableReason === null);
   const [isMuted] = usePreference('isMuted');
@@ -51,6 +54,7 @@ export function PlaybackPage(props: PlaybackPageProps): ReactElement {
   useEffect(() => controller.setMuted(isMuted), [controller, isMuted]);
   useEffect(() => controller.setRate(rate), [controller, rate]);
   useEffect(() => controller.setLooping(isLooping), [controller, isLooping]);
+  useEffect(() => controller.setPreloading(!isActive), [controller, isActive]);
   useEffect(() => controller.setPlaying(isPlaying), [controller, isPlaying]);
 
   useEffect(() => {
@@ -70,8 +74,9 @@ export function PlaybackPage(props: PlaybackPageProps): ReactElement {
     () =>
       controller.store.subscribe((state, previousState) => {
         if (isActive && state.hasEnded && !previousState.hasEnded) onEnd();
+        if (previousState.isBuffering && !state.isBuffering) onBufferingEnd();
       }),
-    [controller, isActive, onEnd],
+    [controller, isActive, onEnd, onBufferingEnd],
   );
 
   const togglePause = (): void => setIsPaused(isAvailable && !isPaused);

@@ -56,8 +56,11 @@ export function PlaybackPager(props: PlaybackPagerProps): ReactElement {
   const [activeController, setActiveController] = useState<PlaybackController | null>(null);
   const [hasDecoderError, setHasDecoderError] = useState(false);
   const handleDecoderError = useCallback(() => setHasDecoderError(true), []);
+  // The first clip has the network and the decoder to itself until it starts.
+  const [hasStarted, setHasStarted] = useState(false);
+  const handleBufferingEnd = useCallback(() => setHasStarted(true), []);
   // The neighbors' players are released for a screen on top, which may need two of its own.
-  const canPreload = useIsFocused() && !hasDecoderError;
+  const canPreload = useIsFocused() && hasStarted && !hasDecoderError;
   const hasPrevious = activeIndex > 0;
   const hasNext = activeIndex < clipCount - 1;
 
@@ -92,6 +95,7 @@ export function PlaybackPager(props: PlaybackPagerProps): ReactElement {
         onTurnPage={turnPage}
         onActivate={setActiveController}
         onEnd={() => (hasNext ? turnPage(1) : sequence?.onEnd())}
+        onBufferingEnd={handleBufferingEnd}
         onDecoderError={handleDecoderError}
       />
     );

@@ -49,11 +49,11 @@ async function fetchPlayUrl(request: Request) {
   return Response.json({ url: request.url.split('/').at(-2), expiresAt: '2100-01-01T00:00:00Z' });
 }
 
-async function renderPager(props: TestPagerProps, { isOnline = true } = {}) {
+async function renderPager(props: TestPagerProps, { isOnline = true, fetch = fetchPlayUrl } = {}) {
   const services = {
     userId: 'user',
     device: {},
-    api: createClient({ baseUrl: 'https://api.test', fetch: fetchPlayUrl }),
+    api: createClient({ baseUrl: 'https://api.test', fetch }),
     connectivityStore: createStore(() => ({ isOnline })),
     appStateStore: createStore(() => ({ isForeground: true })),
     preferencesStore: createStore(() => ({ isMuted: false })),
@@ -104,6 +104,21 @@ describe('the player pool', () => {
     await renderPager({ clipIds, initialClipId: 'c' });
     expect(getPlayingClipIds()).toEqual(['c']);
     expect(getLoadedClipIds()).toEqual(['b', 'c', 'd']);
+  });
+
+  it('preloads nothing until the initial clip has loaded', async () => {
+    await renderPager({ clipIds, initialClipId: 'c' }, { fetch: () => new Promise(() => {}) });
+    expect(playerRegistry.players.size).toBe(1);
+  });
+
+  it('limits the forward buffer of the neighbors only', async () => {
+    await renderPager({ clipIds, initialClipId: 'b' });
+    await performAction('nextClip');
+    const bufferDurations = [...playerRegistry.players].map((player) => [
+      player.source?.uri,
+      player.asVideoPlayer().bufferOptions.preferredForwardBufferDuration,
+    ]);
+    expect(Object.fromEntries(bufferDurations)).toStrictEqual({ b: 3, c: undefined, d: 3 });
   });
 
   it('shrinks to one player after a decoder error', async () => {

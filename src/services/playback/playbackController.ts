@@ -17,6 +17,8 @@ const TIME_UPDATE_INTERVAL_SEC = 0.033;
 const END_MARGIN_SEC = 0.05;
 /** Android's default of about 125 MB a player exhausts the heap with three players. */
 const MAX_BUFFER_BYTES = 24 * 1024 * 1024;
+/** By default a paused player buffers as far as a playing one, and competes with it for bandwidth. */
+const PRELOAD_DURATION_SEC = 3;
 /** A reloaded stream that plays this far has recovered from its error. */
 const RECOVERY_DISTANCE_SEC = 1;
 /** Player errors have no code: iOS reports "Cannot Decode", and Android names `MediaCodec` or the decoder. */
@@ -37,6 +39,8 @@ export interface PlaybackController extends Timeline {
   /** A new version of the current clip keeps its source and position. */
   setClip(clip: PlayableClip): void;
   setPlaying(isPlaying: boolean): void;
+  /** A preloading player buffers only the first seconds. */
+  setPreloading(isPreloading: boolean): void;
   setLooping(isLooping: boolean): void;
   setMuted(isMuted: boolean): void;
   setRate(rate: number): void;
@@ -154,13 +158,20 @@ export function createPlaybackController(
     if (wasAdvancing) store.setState({ positionSec: clampToRange(player.currentTime, range) });
   }
 
+  function setPreloading(isPreloading: boolean): void {
+    player.bufferOptions = {
+      maxBufferBytes: MAX_BUFFER_BYTES,
+      ...(isPreloading && { preferredForwardBufferDuration: PRELOAD_DURATION_SEC }),
+    };
+  }
+
   function retryIfUnavailable(): void {
     if (currentClip && store.getState().unavailableReason !== null) loader.load(currentClip);
   }
 
   function start(): () => void {
     player.audioMixingMode = 'mixWithOthers';
-    player.bufferOptions = { maxBufferBytes: MAX_BUFFER_BYTES };
+    setPreloading(false);
     const subscriptions = [
       player.addListener('statusChange', handleStatusChange),
       player.addListener('timeUpdate', handleTimeUpdate),
@@ -181,6 +192,7 @@ export function createPlaybackController(
     start,
     setClip,
     setPlaying,
+    setPreloading,
     seekTo,
     retryIfUnavailable,
     setLooping(isLooping) {
