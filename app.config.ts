@@ -79,6 +79,8 @@ const config: ExpoConfig = {
     'expo-sqlite',
     'expo-video',
     ['expo-image-picker', { cameraPermission: false, microphonePermission: false }],
+    // The text is English only. Android would mirror it, and the timelines, in a right-to-left locale.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {

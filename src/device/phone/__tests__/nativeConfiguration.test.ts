@@ -56,6 +56,13 @@ it('blocks the Android permissions that libraries add', () => {
   ]);
 });
 
+it('keeps the Android layout left-to-right in every locale', () => {
+  expect(android.strings.resources.string).toContainEqual({
+    $: { name: 'ExpoLocalization_supportsRTL', translatable: 'false' },
+    _: 'false',
+  });
+});
+
 it('declares contact info, user content, usage data and diagnostics in the privacy manifest', () => {
   const dataTypes = config.ios.privacyManifests.NSPrivacyCollectedDataTypes.map(
     (entry: Record<string, string>) =>
