@@ -25,5 +25,7 @@ export function createFakeFileStorage({ store, storedFiles }: PhoneBackend): Fil
         if (path.startsWith(`${directoryPath}/`)) storedFiles.delete(path);
       }
     },
+    // The browser owns the preview's caches.
+    clearMediaCaches: () => Promise.resolve(),
   };
 }

@@ -9,6 +9,8 @@ export interface FileStorage {
   deleteFile(path: string): Promise<void>;
   /** Deletes recursively. Does nothing if `path` does not exist. */
   deleteDirectory(path: string): Promise<void>;
+  /** Empties the caches of streamed videos and of images. Android rejects while a player exists. */
+  clearMediaCaches(): Promise<void>;
 }
 
 /** Both systems refuse writes before the free space reaches 0. */

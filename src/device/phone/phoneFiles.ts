@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { StorageFullError, VideoUnavailableError } from '@/src/device/errors';
-import { type FileStorage, isStorageFull } from '@/src/device/fileStorage';
+import { isStorageFull } from '@/src/device/fileStorage';
 import { getTemporaryPath, TEMPORARY_DIRECTORY } from '@/src/device/storagePaths';
 
 export function getStoredFile(path: string): File {
@@ -54,10 +54,3 @@ export function toVideoError(cause: unknown): Error {
   if (cause instanceof StorageFullError || cause instanceof VideoUnavailableError) return cause;
   return detectStorageFull(cause) ?? new VideoUnavailableError('Cannot read the video', { cause });
 }
-
-export const phoneFileStorage: FileStorage = {
-  getUri: (path) => getStoredFile(path).uri,
-  getAvailableBytes: () => Paths.availableDiskSpace,
-  deleteFile: async (path) => deleteIfExists(getStoredFile(path)),
-  deleteDirectory: async (path) => deleteIfExists(new Directory(Paths.document, path)),
-};

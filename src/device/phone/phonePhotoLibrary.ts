@@ -4,7 +4,6 @@ import { Platform } from 'react-native';
 
 import type { LocalVideo } from '@/src/device/localVideo';
 import {
-  exportAsset,
   findAssets,
   getAsset,
   getAssetSizeBytes,
@@ -19,11 +18,9 @@ import {
 } from '@/src/device/phone/phoneFiles';
 import { createPhonePhotoAccess } from '@/src/device/phone/phonePhotoAccess';
 import { pickVideos, readPickedBytes } from '@/src/device/phone/phonePicker';
+import { createPlaybackCopyCache } from '@/src/device/phone/phonePlaybackCopies';
 import { createThumbnail } from '@/src/device/phone/phoneThumbnails';
 import type { PhotoLibrary } from '@/src/device/photoLibrary';
-
-/** The Player's three pooled players and the comparison's two. */
-const MAX_PLAYBACK_COPY_COUNT = 5;
 
 async function saveVideo(path: string): Promise<string> {
   // Add-only access suffices. If it is refused, `Asset.create` rejects.
@@ -36,17 +33,11 @@ async function saveVideo(path: string): Promise<string> {
 }
 
 export function createPhonePhotoLibrary(): PhotoLibrary {
-  const playbackCopies: { assetId: string; file: File }[] = [];
+  const playbackCopies = createPlaybackCopyCache();
 
   async function createFallbackPlaybackUri(video: LocalVideo): Promise<string> {
     if (video.kind === 'file' || Platform.OS !== 'ios') return getVideoUri(video);
-    const existingCopy = playbackCopies.find(({ assetId }) => assetId === video.assetId);
-    if (existingCopy) return existingCopy.file.uri;
-
-    const file = await exportAsset(video.assetId);
-    playbackCopies.unshift({ assetId: video.assetId, file });
-    playbackCopies.splice(MAX_PLAYBACK_COPY_COUNT).forEach((copy) => deleteIfExists(copy.file));
-    return file.uri;
+    return playbackCopies.getOrCreateUri(video.assetId);
   }
 
   return {
@@ -62,6 +53,6 @@ export function createPhonePhotoLibrary(): PhotoLibrary {
     discardPickedVideo: async (video) => deleteIfExists(new File(video.uri)),
     getPlaybackUri: getVideoUri,
     createFallbackPlaybackUri,
-    createThumbnail,
+    createThumbnail: (request) => createThumbnail(request, playbackCopies),
   };
 }

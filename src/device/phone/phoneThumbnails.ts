@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 
 import { exportAsset, getVideoUri } from '@/src/device/phone/phoneAssets';
 import { deleteIfExists, moveToStorage, toVideoError } from '@/src/device/phone/phoneFiles';
+import type { PlaybackCopyCache } from '@/src/device/phone/phonePlaybackCopies';
 import type { ThumbnailRequest } from '@/src/device/photoLibrary';
 
 const MAX_SIDE_PX = 640;
@@ -63,7 +64,9 @@ async function decodeAssetFrame(assetId: string, timeSec: number): Promise<Video
 
 async function createFromIosAsset(assetId: string, request: ThumbnailRequest): Promise<void> {
   const frame = await decodeAssetFrame(assetId, request.timeSec);
-  if (frame) return saveThumbnail(frame, frame, request.destinationPath);
+  if (frame) {
+    return saveThumbnail(frame, frame, request.destinationPath).finally(() => frame.release());
+  }
 
   const file = await exportAsset(assetId);
   try {
@@ -73,11 +76,18 @@ async function createFromIosAsset(assetId: string, request: ThumbnailRequest): P
   }
 }
 
-export async function createThumbnail(request: ThumbnailRequest): Promise<void> {
+export async function createThumbnail(
+  request: ThumbnailRequest,
+  playbackCopies: PlaybackCopyCache,
+): Promise<void> {
   const { video } = request;
   try {
     if (video.kind === 'asset' && Platform.OS === 'ios') {
-      await createFromIosAsset(video.assetId, request);
+      // A filmstrip would otherwise export a slow-motion asset once for each frame.
+      const copyUri = playbackCopies.findUri(video.assetId);
+      await (copyUri
+        ? createFromUri(copyUri, request)
+        : createFromIosAsset(video.assetId, request));
     } else {
       await createFromUri(video.kind === 'remote' ? video.url : getVideoUri(video), request);
     }

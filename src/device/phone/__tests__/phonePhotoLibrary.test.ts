@@ -113,6 +113,18 @@ describe('fallback playback', () => {
     expect(listFileUris()).toHaveLength(5);
   });
 
+  it('keeps a copy that was used again', async () => {
+    resetNativeState('ios');
+    const photoLibrary = createPhonePhotoLibrary();
+    const video = { kind: 'asset', assetId: addNativeAsset().id } as const;
+    const uri = await photoLibrary.createFallbackPlaybackUri(video);
+    for (let index = 0; index < 8; index += 1) {
+      await photoLibrary.createFallbackPlaybackUri({ kind: 'asset', assetId: addNativeAsset().id });
+      await photoLibrary.createFallbackPlaybackUri(video);
+    }
+    expect(listFileUris()).toContain(uri);
+  });
+
   it('uses the content URI on Android', async () => {
     resetNativeState('android');
     const video = { kind: 'asset', assetId: addNativeAsset().id } as const;

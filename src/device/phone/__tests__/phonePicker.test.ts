@@ -2,7 +2,8 @@ import './support/installMediaMocks';
 
 import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
 import { StorageFullError, VideoUnavailableError } from '@/src/device/errors';
-import { deleteTemporaryFiles, phoneFileStorage } from '@/src/device/phone/phoneFiles';
+import { deleteTemporaryFiles } from '@/src/device/phone/phoneFiles';
+import { phoneFileStorage } from '@/src/device/phone/phoneFileStorage';
 import { createPhonePhotoLibrary } from '@/src/device/phone/phonePhotoLibrary';
 import { pickVideos, readPickedBytes } from '@/src/device/phone/phonePicker';
 import { createImportService } from '@/src/services/import/importService';

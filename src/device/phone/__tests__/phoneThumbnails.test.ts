@@ -1,7 +1,7 @@
 import './support/installMediaMocks';
 
 import { VideoUnavailableError } from '@/src/device/errors';
-import { createThumbnail } from '@/src/device/phone/phoneThumbnails';
+import { createPhonePhotoLibrary } from '@/src/device/phone/phonePhotoLibrary';
 
 import { releasePlayer, resizeImage, videoThumbnails } from './support/mockMediaModules';
 import {
@@ -14,7 +14,11 @@ import {
 
 function createAssetThumbnail(overrides: Partial<NativeAsset> = {}) {
   const video = { kind: 'asset', assetId: addNativeAsset(overrides).id } as const;
-  return createThumbnail({ video, timeSec: 7.1, destinationPath: 'thumbnails/a.jpg' });
+  return createPhonePhotoLibrary().createThumbnail({
+    video,
+    timeSec: 7.1,
+    destinationPath: 'thumbnails/a.jpg',
+  });
 }
 
 describe.each(PLATFORMS)('thumbnails on %s', (platform) => {
@@ -62,4 +66,13 @@ it('releases the iOS player after it rejects an asset', async () => {
   resetNativeState('ios');
   await createAssetThumbnail({ isSlowMotion: true });
   expect(releasePlayer).toHaveBeenCalledTimes(1);
+});
+
+it('decodes a slow-motion iOS asset from its playback copy', async () => {
+  resetNativeState('ios');
+  const photoLibrary = createPhonePhotoLibrary();
+  const video = { kind: 'asset', assetId: addNativeAsset({ isSlowMotion: true }).id } as const;
+  const copyUri = await photoLibrary.createFallbackPlaybackUri(video);
+  await photoLibrary.createThumbnail({ video, timeSec: 2, destinationPath: 'thumbnails/a.jpg' });
+  expect(videoThumbnails.getThumbnailAsync).toHaveBeenCalledWith(copyUri, { time: 2000 });
 });

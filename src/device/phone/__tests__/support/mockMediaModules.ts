@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
+import { Directory, Paths } from './mockFileSystem';
 import { findNativeAsset, type NativeAsset, nativeState } from './nativeState';
 
-function writeCacheFile(directory: string, fileExtension: string, size = 1) {
+export function writeCacheFile(directory: string, fileExtension: string, size = 1) {
   const uri = `file:///cache/${directory}/${randomUUID()}${fileExtension}`;
   const bytes = Uint8Array.from({ length: size }, (_, index) => index);
   nativeState.files.set(uri, bytes);
@@ -78,8 +79,16 @@ function createVideoPlayer() {
         onStatusChange({ status: 'readyToPlay' });
       });
     },
-    generateThumbnailsAsync: async () => (isReady ? [{ width: 360, height: 640 }] : []),
+    generateThumbnailsAsync: async () =>
+      isReady ? [{ width: 360, height: 640, release: jest.fn() }] : [],
   };
 }
 
-export const video = { createVideoPlayer };
+export const video = {
+  createVideoPlayer,
+  clearVideoCacheAsync: async () => new Directory(Paths.cache, 'VideoCache').delete(),
+};
+
+export const image = {
+  Image: { clearDiskCache: async () => new Directory(Paths.cache, 'ImageCache').delete() },
+};
