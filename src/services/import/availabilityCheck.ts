@@ -13,7 +13,9 @@ import {
   getTrueRecordingTime,
   hasSameProperties,
   hasSameRecordingTime,
+  isShortened,
 } from '@/src/services/import/clipMatching';
+import { applyPhotosEdit } from '@/src/services/import/clipMetadata';
 import type { ImportDependencies } from '@/src/services/import/importDependencies';
 import { computeFingerprint, getBaseFingerprint } from '@/src/utils/fingerprint';
 import { normalizeVideoTime } from '@/src/utils/recordingTime';
@@ -89,8 +91,11 @@ async function resolveLink(
   return { localAssetId, localAvailability: unavailability };
 }
 
-async function checkClips(dependencies: ImportDependencies, clips: ClipVideoLink[]): Promise<void> {
-  const index = await loadAssetIndex(dependencies, clips);
+async function updateLinks(
+  dependencies: ImportDependencies,
+  clips: ClipVideoLink[],
+  index: AssetIndex,
+): Promise<void> {
   const changes: { clip: ClipVideoLink; link: AssetLink }[] = [];
   for (const clip of clips.filter(({ localFilePath }) => localFilePath === null)) {
     const link = await resolveLink(dependencies, clip, index);
@@ -111,8 +116,27 @@ async function checkClips(dependencies: ImportDependencies, clips: ClipVideoLink
   });
 }
 
+async function updateShortenedClips(
+  dependencies: ImportDependencies,
+  clips: ClipVideoLink[],
+  { assetsById }: AssetIndex,
+): Promise<void> {
+  for (const clip of clips) {
+    const asset = clip.localAssetId === null ? undefined : assetsById.get(clip.localAssetId);
+    if (asset && hasSameRecordingTime(clip, asset.recordedAtMs) && isShortened(clip, asset)) {
+      await applyPhotosEdit(dependencies, clip, { ...asset, sizeBytes: null });
+    }
+  }
+}
+
+async function checkClips(dependencies: ImportDependencies, clips: ClipVideoLink[]): Promise<void> {
+  const index = await loadAssetIndex(dependencies, clips);
+  await updateLinks(dependencies, clips, index);
+  await updateShortenedClips(dependencies, clips, index);
+}
+
 /**
- * Updates each clip's availability, and links clips without a video to assets with their
+ * Updates each clip's availability and duration, and links clips without a video to assets with their
  * fingerprint. It goes page by page from the newest session, with one photo-library query a page.
  */
 export async function checkAvailability(

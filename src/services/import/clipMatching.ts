@@ -3,6 +3,8 @@ import type { VideoProperties } from '@/src/device/photoLibrary';
 import { hasRecordingTime } from '@/src/utils/fingerprint';
 
 const DURATION_TOLERANCE_SEC = 0.1;
+/** More than two phones' measurements of one video can differ. */
+const MIN_SHORTENING_SEC = 1;
 
 /** Returns null when the clip's `recordedAt` is an estimate. */
 export function getTrueRecordingTime(clip: ClipVideoLink): number | null {
@@ -22,4 +24,9 @@ export function hasSameProperties(clip: ClipVideoLink, video: VideoProperties): 
     (clip.width ?? 0) === video.width &&
     (clip.height ?? 0) === video.height
   );
+}
+
+/** A longer video does not count, so two phones with different edits cannot overwrite each other forever. */
+export function isShortened(clip: ClipVideoLink, video: VideoProperties): boolean {
+  return video.durationSec > 0 && clip.durationSec - video.durationSec >= MIN_SHORTENING_SEC;
 }

@@ -59,7 +59,7 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
     progress: null,
     latestResult: null,
   }));
-  // A batch and the monitor both link assets to clips, so they take turns.
+  // A batch and the monitor both link assets to clips, so they must not overlap.
   const linkMutex = new Mutex();
   const scheduleNotification = throttle(
     () => database.notifySubscribers(),
@@ -71,8 +71,8 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
   function importBatch<Video>(
     videos: Video[],
     describeVideo: (video: Video) => Promise<ImportCandidate>,
+    signal: AbortSignal,
   ): Promise<ImportResult> {
-    const { signal } = abortController;
     const tasks = videos.map(
       (video) => async () => importVideo(dependencies, await describeVideo(video)),
     );
@@ -87,7 +87,7 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
     });
   }
 
-  function publishProgress(progress: ImportProgress | null): void {
+  function publishProgress(progress: ImportProgress): void {
     store.setState({ progress });
     scheduleNotification();
   }
@@ -102,6 +102,8 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
     if ((await photoLibrary.getAccess()) === 'undetermined') await photoLibrary.requestAccess();
     if (store.getState().isPicking) return null;
 
+    // Copying can take minutes, during which the user can sign out.
+    const { signal } = abortController;
     let videos: PickedVideo[];
     try {
       store.setState({ isPicking: true });
@@ -114,7 +116,7 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
     if (videos.length === 0) return null;
 
     try {
-      return await importBatch(videos, (video) => describePickedVideo(photoLibrary, video));
+      return await importBatch(videos, (video) => describePickedVideo(photoLibrary, video), signal);
     } finally {
       await Promise.all(videos.map((video) => photoLibrary.discardPickedVideo(video)));
     }
@@ -128,7 +130,8 @@ export function createImportService(dependencies: ImportDependencies): ImportSer
   return {
     store,
     importFromPicker,
-    importAssets: (assets) => importBatch(assets, (asset) => describeAsset(photoLibrary, asset)),
+    importAssets: (assets) =>
+      importBatch(assets, (asset) => describeAsset(photoLibrary, asset), abortController.signal),
     cancel,
     start() {
       const stopMonitor = startLocalVideoMonitor(dependencies, linkMutex);

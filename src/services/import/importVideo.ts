@@ -1,22 +1,18 @@
-import { compact } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 
-import {
-  insertClips,
-  updateClips,
-  updateLocalClipFields,
-} from '@/src/db/repositories/clipRepository';
+import { insertClips, updateLocalClipFields } from '@/src/db/repositories/clipRepository';
 import {
   type ClipVideoLink,
   findLinkByAssetId,
   listLinksByFingerprint,
 } from '@/src/db/repositories/localVideoRepository';
 import { attachVideo } from '@/src/services/import/attachVideo';
-import { hasSameProperties, hasSameRecordingTime } from '@/src/services/import/clipMatching';
+import { hasSameRecordingTime } from '@/src/services/import/clipMatching';
+import { applyPhotosEdit, buildClipMetadata } from '@/src/services/import/clipMetadata';
 import type { ImportCandidate } from '@/src/services/import/importCandidate';
 import type { ImportDependencies } from '@/src/services/import/importDependencies';
-import type { ClipMetadata, NewClip } from '@/src/types/library';
-import { computeFingerprint, createUniqueFingerprint } from '@/src/utils/fingerprint';
+import type { NewClip } from '@/src/types/library';
+import { computeFingerprint } from '@/src/utils/fingerprint';
 import { estimateRecordingTime } from '@/src/utils/recordingTime';
 import { computeSessionDate } from '@/src/utils/sessionDate';
 
@@ -29,22 +25,6 @@ export interface ImportOutcome {
 
 const ALREADY_IMPORTED: ImportOutcome = { newClipId: null, copiedBytes: 0 };
 
-async function buildMetadata(
-  { database }: ImportDependencies,
-  clipId: string,
-  candidate: ImportCandidate,
-): Promise<Omit<ClipMetadata, 'recordedAt'>> {
-  const baseFingerprint = computeFingerprint(candidate);
-  const similarClips = await listLinksByFingerprint(database, baseFingerprint);
-  const usedFingerprints = similarClips.map((clip) => clip.id !== clipId && clip.fingerprint);
-  return {
-    fingerprint: createUniqueFingerprint(baseFingerprint, compact(usedFingerprints)),
-    durationSec: candidate.durationSec,
-    width: candidate.width || null,
-    height: candidate.height || null,
-  };
-}
-
 async function createClip(
   dependencies: ImportDependencies,
   candidate: ImportCandidate,
@@ -53,7 +33,7 @@ async function createClip(
   const recordedAt = estimateRecordingTime(candidate, new Date());
   const clip: NewClip = {
     id,
-    ...(await buildMetadata(dependencies, id, candidate)),
+    ...(await buildClipMetadata(dependencies, id, candidate)),
     recordedAt: recordedAt.toISOString(),
     sessionDate: computeSessionDate(recordedAt),
     isDateEstimated: candidate.recordedAtMs === null,
@@ -73,19 +53,6 @@ async function relinkClip(
     updateLocalClipFields(transaction, [clip.id], fields),
   );
   return { newClipId: null, copiedBytes };
-}
-
-/** Clears the trim, whose times refer to the video as it was before the edit. */
-async function applyPhotosEdit(
-  dependencies: ImportDependencies,
-  clip: ClipVideoLink,
-  candidate: ImportCandidate,
-): Promise<void> {
-  if (hasSameProperties(clip, candidate)) return;
-  const metadata = await buildMetadata(dependencies, clip.id, candidate);
-  await dependencies.database.runTransaction((transaction) =>
-    updateClips(transaction, [clip.id], { ...metadata, trimStartSec: null, trimEndSec: null }),
-  );
 }
 
 async function findClipWithoutAsset(

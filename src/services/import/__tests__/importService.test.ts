@@ -146,6 +146,13 @@ describe('canceling', () => {
     expect(listFileKinds()).toEqual(['thumbnails']);
   });
 
+  it('imports nothing when canceled while the picker copies the videos', async () => {
+    const { device, service, pickAssets, listFileKinds } = await createImportFixture();
+    service.store.subscribe(({ isPicking }) => isPicking && service.cancel());
+    await pickAssets(device.addAsset());
+    expect(listFileKinds()).toEqual([]);
+  });
+
   it('does not affect the next import', async () => {
     const { device, service, pickAssets } = await createImportFixture();
     service.cancel();

@@ -72,6 +72,36 @@ describe('availability', () => {
   });
 });
 
+describe('an edit in Photos', () => {
+  it.each([
+    ['adopts a shorter duration', 9, 9],
+    ['ignores a longer duration', 20, 14],
+    ['ignores an unknown duration', 0, 14],
+  ])('%s', async (_name, assetDurationSec, durationSec) => {
+    const { device, readSettledClips } = await startWithOneClip();
+    device.controls.deleteAsset('a');
+    device.addAsset({ id: 'a', recordedAtMs, durationSec: assetDurationSec });
+    expect(await readSettledClips()).toMatchObject([{ durationSec }]);
+  });
+
+  it.each([
+    ['clears the trim of a local clip', 'none', null],
+    ['keeps the trim of a clip in the cloud', 'backedUp', 8],
+  ] as const)('%s', async (_name, cloudState, trimStartSec) => {
+    const { device, database, readSettledClips } = await startWithOneClip();
+    await insertTestClip(database, {
+      localAssetId: 'b',
+      recordedAt: '2026-03-14T19:00:00.000Z',
+      fingerprint: 't1773514800-d12-1080x1920',
+      trimStartSec: 8,
+      trimEndSec: 11,
+      cloudState,
+    });
+    device.addAsset({ id: 'b', recordedAtMs: 1_773_514_800_000, durationSec: 5 });
+    expect((await readSettledClips())[1]).toMatchObject({ trimStartSec });
+  });
+});
+
 describe('cost', () => {
   it('runs no query during launch', async () => {
     const { service, database } = await createImportFixture();
