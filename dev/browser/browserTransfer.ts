@@ -1,6 +1,6 @@
 import type { DownloadRequest, UploadRequest } from '@/src/device/fileTransfer';
 
-import { fetchSuccessfully, getOriginalUri, storeMediaFile } from '@/dev/browser/mediaClient';
+import { fetchOrThrow, getOriginalUri, storeMediaFile } from '@/dev/browser/mediaClient';
 import type { MediaFile } from '@/dev/photo-library-server/mediaFile';
 
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
@@ -8,7 +8,7 @@ export async function uploadFile(
   file: MediaFile,
   { url, headers, signal, onProgress }: UploadRequest,
 ): Promise<{ status: number }> {
-  const body = await (await fetchSuccessfully(getOriginalUri(file), { signal })).blob();
+  const body = await (await fetchOrThrow(getOriginalUri(file), { signal })).blob();
   signal.throwIfAborted();
 
   return new Promise((resolve, reject) => {
@@ -29,7 +29,7 @@ export async function uploadFile(
 }
 
 export async function downloadFile(request: DownloadRequest): Promise<MediaFile> {
-  const blob = await (await fetchSuccessfully(request.url, { signal: request.signal })).blob();
+  const blob = await (await fetchOrThrow(request.url, { signal: request.signal })).blob();
   request.onProgress?.({ transferredBytes: blob.size, totalBytes: blob.size });
   const fileName = request.destinationPath.slice(request.destinationPath.lastIndexOf('/') + 1);
   return storeMediaFile(new File([blob], fileName));

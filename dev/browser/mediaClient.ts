@@ -1,7 +1,7 @@
 import { PHOTO_LIBRARY_URL } from '@/dev/browser/previewSettings';
 import type { MediaCatalog, MediaFile } from '@/dev/photo-library-server/mediaFile';
 
-export async function fetchSuccessfully(url: string, options?: RequestInit): Promise<Response> {
+export async function fetchOrThrow(url: string, options?: RequestInit): Promise<Response> {
   const response = await fetch(url, options);
   if (!response.ok) {
     throw new Error(`Request to ${new URL(url).pathname} failed: status=${response.status}`);
@@ -22,7 +22,7 @@ export function getFrameUri(file: MediaFile, timeSec: number): string {
 }
 
 export async function fetchCatalog(): Promise<MediaCatalog> {
-  return (await fetchSuccessfully(`${PHOTO_LIBRARY_URL}/catalog`)).json();
+  return (await fetchOrThrow(`${PHOTO_LIBRARY_URL}/catalog`)).json();
 }
 
 export async function storeMediaFile(file: File): Promise<MediaFile> {
@@ -31,7 +31,7 @@ export async function storeMediaFile(file: File): Promise<MediaFile> {
     modifiedAtMs: String(file.lastModified),
   });
   const url = `${PHOTO_LIBRARY_URL}/files?${query}`;
-  return (await fetchSuccessfully(url, { method: 'POST', body: file })).json();
+  return (await fetchOrThrow(url, { method: 'POST', body: file })).json();
 }
 
 export async function readBytes(
@@ -41,6 +41,6 @@ export async function readBytes(
 ): Promise<Uint8Array> {
   if (offset >= file.sizeBytes || byteCount === 0) return new Uint8Array();
   const headers = { Range: `bytes=${offset}-${offset + byteCount - 1}` };
-  const response = await fetchSuccessfully(getOriginalUri(file), { headers, cache: 'no-store' });
+  const response = await fetchOrThrow(getOriginalUri(file), { headers, cache: 'no-store' });
   return new Uint8Array(await response.arrayBuffer());
 }

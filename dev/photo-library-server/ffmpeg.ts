@@ -35,10 +35,10 @@ const TONE_MAP_FILTER =
 /** A text playlist with a video's extension would otherwise make ffmpeg read other files. */
 const INPUT_OPTIONS = ['-v', 'error', '-format_whitelist', 'mov,matroska,avi,mpegts'];
 
-const processSlots = new Semaphore(4);
+const processSemaphore = new Semaphore(4);
 
 async function runProgram(program: string, args: string[]): Promise<string> {
-  const { stdout } = await processSlots.runExclusive(() =>
+  const { stdout } = await processSemaphore.runExclusive(() =>
     promisify(execFile)(program, [...INPUT_OPTIONS, ...args], { maxBuffer: 64 * 1024 ** 2 }),
   );
   return stdout;

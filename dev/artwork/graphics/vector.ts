@@ -15,7 +15,7 @@ export function subtractVectors(a: Vector, b: Vector): Vector {
   return addScaled(a, b, -1);
 }
 
-export function getDotProduct(a: Vector, b: Vector): number {
+function getDotProduct(a: Vector, b: Vector): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }
 
