@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createFakeDevice } from '@/dev/fakes/createFakeDevice';
 import type { PhoneState } from '@/dev/fakes/phoneState';
+import { buildProfile } from '@/src/api/__tests__/support/apiFactories';
 import type { Profile, Schemas } from '@/src/api/types';
 import { InMemoryDatabaseFiles } from '@/src/db/__tests__/support/InMemoryDatabaseFiles';
 import * as accountDatabase from '@/src/db/accountDatabase';
@@ -20,22 +21,7 @@ export function buildAuthSession(overrides: Partial<Profile> = {}): Schemas['Aut
   return {
     accessToken: 'access-token',
     refreshToken: 'refresh-token',
-    user: {
-      id: 'user-1',
-      email: 'sam@example.com',
-      emailVerified: true,
-      displayName: 'Sam',
-      units: 'kg',
-      styles: [],
-      goals: '',
-      backupEnabled: false,
-      backupWifiOnly: true,
-      reminderEnabled: false,
-      reminderDay: 0,
-      reminderTime: '18:00',
-      createdAt: '2026-01-01T00:00:00Z',
-      ...overrides,
-    },
+    user: buildProfile(overrides),
   };
 }
 

@@ -1,3 +1,4 @@
+import { buildSyncPage } from '@/src/api/__tests__/support/apiFactories';
 import { NetworkError } from '@/src/api/errors';
 import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
 import { getSyncState, saveSyncState } from '@/src/db/repositories/sync/syncStateRepository';
@@ -5,8 +6,7 @@ import { pullChanges } from '@/src/services/sync/pullChanges';
 import type { SyncContext } from '@/src/services/sync/syncContext';
 
 function buildPageResult(cursor: number, hasMore: boolean) {
-  const rows = { tags: [], clips: [], collections: [], tombstones: [] };
-  return { response: { ok: true }, data: { ...rows, cursor, hasMore, syncEpoch: 0 } };
+  return { response: { ok: true }, data: buildSyncPage({ cursor, hasMore }) };
 }
 
 /** Returns a context whose first pull failed after one page. */

@@ -1,12 +1,10 @@
-import { pick } from 'es-toolkit';
-
+import { buildServerClip } from '@/src/api/__tests__/support/apiFactories';
 import type { Schemas } from '@/src/api/types';
-import { buildClip, insertTestClip } from '@/src/db/__tests__/support/clipFactory';
+import { insertTestClip } from '@/src/db/__tests__/support/clipFactory';
 import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
 import type { Database } from '@/src/db/connection';
 import { findClipById } from '@/src/db/repositories/clipRepository';
 import { savePulledClips } from '@/src/db/repositories/sync/pulledClipRepository';
-import { SYNCED_CLIP_FIELDS } from '@/src/utils/clipChanges';
 
 let database: Database;
 
@@ -15,18 +13,7 @@ beforeEach(async () => {
 });
 
 async function pullClip(overrides: Partial<Schemas['Clip']> = {}) {
-  const serverClip = {
-    ...pick(buildClip(), SYNCED_CLIP_FIELDS),
-    id: 'a',
-    tagIds: [],
-    cloudState: 'none',
-    cloudFailureCode: null,
-    shared: false,
-    isSharedDirectly: false,
-    sharedAt: null,
-    moderationState: 'visible',
-    ...overrides,
-  } as Schemas['Clip'];
+  const serverClip = buildServerClip({ id: 'a', ...overrides });
   await database.runTransaction((transaction) => savePulledClips(transaction, [serverClip]));
   return findClipById(database, 'a');
 }

@@ -1,30 +1,17 @@
+import { delay } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 
+import {
+  buildProfile,
+  buildServerClip,
+  buildSyncPage,
+} from '@/src/api/__tests__/support/apiFactories';
 import type { Profile, Schemas } from '@/src/api/types';
-import { DEFAULT_CLIP_DETAILS } from '@/src/utils/clipChanges';
 
 type ServerClip = Schemas['Clip'];
 type Reply = [status: number, body?: unknown];
 
 const UUID_PATTERN = /[0-9a-f-]{36}/;
-
-const CLIP_DEFAULTS: Omit<ServerClip, 'id'> = {
-  ...DEFAULT_CLIP_DETAILS,
-  fingerprint: null,
-  recordedAt: '2026-03-14T17:30:00Z',
-  sessionDate: '2026-03-14',
-  isDateEstimated: false,
-  durationSec: 12,
-  width: 1080,
-  height: 1920,
-  tagIds: [],
-  cloudState: 'none',
-  cloudFailureCode: null,
-  shared: false,
-  isSharedDirectly: false,
-  sharedAt: null,
-  moderationState: 'visible',
-};
 
 export function createErrorReply(status: number, code: string): Reply {
   return [status, { code, message: code }];
@@ -39,31 +26,17 @@ export class FakeBackupServer {
   readonly overrides = new Map<string, Reply>();
   notifications: Schemas['Notification'][] = [];
   isReachable = true;
+  latencyMs = 0;
   profile: Profile;
   private revision = 0;
   private epoch = 0;
 
   constructor(profile: Partial<Profile> = {}) {
-    this.profile = {
-      id: randomUUID(),
-      email: 'sam@example.com',
-      emailVerified: true,
-      displayName: 'Sam',
-      units: 'kg',
-      styles: [],
-      goals: '',
-      backupEnabled: true,
-      backupWifiOnly: true,
-      reminderEnabled: false,
-      reminderDay: 0,
-      reminderTime: '18:00',
-      createdAt: '2026-01-01T00:00:00Z',
-      ...profile,
-    };
+    this.profile = buildProfile({ id: randomUUID(), backupEnabled: true, ...profile });
   }
 
   updateClip(id: string, changes: Partial<ServerClip>) {
-    const clip = { ...CLIP_DEFAULTS, ...this.clips.get(id), ...changes, id };
+    const clip = buildServerClip({ ...this.clips.get(id), ...changes, id });
     this.clips.set(id, clip);
     this.revision += 1;
     return clip;
@@ -74,7 +47,14 @@ export class FakeBackupServer {
     return this.updateClip(randomUUID(), { cloudState: 'backedUp', ...fields }).id;
   }
 
+  removeCloudCopies() {
+    this.clips.clear();
+    this.epoch += 1;
+    this.profile.backupEnabled = false;
+  }
+
   async handleRequest(request: Request) {
+    if (this.latencyMs > 0) await delay(this.latencyMs);
     if (!this.isReachable) throw new TypeError('Network request failed');
     const { pathname } = new URL(request.url);
     const route = `${request.method} ${pathname.replace(UUID_PATTERN, '{id}')}`;
@@ -93,18 +73,7 @@ export class FakeBackupServer {
       case 'PATCH /account':
         return [200, Object.assign(this.profile, body)];
       case 'GET /sync':
-        return [
-          200,
-          {
-            tags: [],
-            collections: [],
-            tombstones: [],
-            hasMore: false,
-            clips,
-            cursor: this.revision,
-            syncEpoch: this.epoch,
-          },
-        ];
+        return [200, buildSyncPage({ clips, cursor: this.revision, syncEpoch: this.epoch })];
       case 'PUT /clips/{id}':
       case 'PATCH /clips/{id}':
         return [200, this.updateClip(id, body)];
@@ -121,8 +90,7 @@ export class FakeBackupServer {
       case 'GET /account/storage':
         return [200, this.getStorageUsage(clips)];
       case 'DELETE /account/cloud-copies':
-        this.clips.clear();
-        this.epoch += 1;
+        this.removeCloudCopies();
         return [204];
       case 'GET /notifications':
         return [200, { results: this.notifications }];
