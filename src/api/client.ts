@@ -5,6 +5,7 @@ import type { paths } from './schema';
 import type { Schemas } from './types';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+const STATUSES_WITH_JSON_BODY = [200, 201];
 
 export type ApiClient = Client<paths>;
 
@@ -27,6 +28,8 @@ async function fetchWithTimeout(request: Request): Promise<Response> {
   try {
     const response = await fetch(request, { signal: controller.signal });
     const body = await response.text();
+    // Android resolves with the part of the body that arrived before a failure or an abort.
+    if (STATUSES_WITH_JSON_BODY.includes(response.status)) JSON.parse(body);
     return new Response(body || null, { status: response.status, headers: response.headers });
   } catch (cause) {
     const reason = controller.signal.aborted

@@ -17,7 +17,11 @@ test('an error response throws its status, code and message', async () => {
   const body = JSON.stringify({ code: 'invalid_credentials', message: 'Wrong password.' });
   jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(body, { status: 401 }));
 
-  await expect(signIn()).rejects.toMatchObject({ status: 401, code: 'invalid_credentials', message: 'Wrong password.' });
+  await expect(signIn()).rejects.toMatchObject({
+    status: 401,
+    code: 'invalid_credentials',
+    message: 'Wrong password.',
+  });
 });
 
 test("a proxy's error page counts as a network error", async () => {
@@ -28,12 +32,24 @@ test("a proxy's error page counts as a network error", async () => {
 
 test('a request without an answer times out after 15 seconds', async () => {
   jest.useFakeTimers();
-  jest.spyOn(globalThis, 'fetch').mockImplementation(
-    (_request, init) => new Promise((_resolve, reject) => init.signal.addEventListener('abort', reject)),
-  );
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(
+      (_request, init) =>
+        new Promise((_resolve, reject) => init.signal.addEventListener('abort', reject)),
+    );
 
   const error = signIn().catch((reason) => reason);
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(await error).toEqual(new NetworkError('POST request timed out after 15000 ms'));
 });
+
+test.each(['{"accessToken":', '', '<html>'])(
+  'status 200 with the body "%s" counts as a network error',
+  async (body) => {
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(body, { status: 200 }));
+
+    await expect(signIn()).rejects.toBeInstanceOf(NetworkError);
+  },
+);
