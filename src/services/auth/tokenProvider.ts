@@ -26,7 +26,10 @@ export function createTokenProvider(
   async function readOwnTokens(): Promise<StoredTokens> {
     const tokens = await tokenStorage.readTokens();
     if (tokens?.userId === userId) return tokens;
-    const error = new ApiError(401, { code: 'invalid_token', message: 'No tokens for userId' });
+    const error = new ApiError(401, {
+      code: 'invalid_token',
+      message: `No tokens for userId=${userId}`,
+    });
     recordRejection(error);
     throw error;
   }
@@ -44,7 +47,13 @@ export function createTokenProvider(
       );
       return session.accessToken;
     } catch (error) {
-      if (error instanceof ApiError && error.status === 401) recordRejection(error);
+      if (!(error instanceof ApiError) || error.status !== 401) throw error;
+      // A password reset on this device revokes `refreshToken` and signs in again.
+      const currentTokens = await tokenStorage.readTokens();
+      const wasReplaced =
+        currentTokens?.userId === userId && currentTokens.refreshToken !== refreshToken;
+      if (wasReplaced) return currentTokens.accessToken;
+      recordRejection(error);
       throw error;
     } finally {
       pendingRefresh = null;

@@ -22,7 +22,11 @@ async function createExpiredClient() {
   });
   const authStore = createStore(() => ({ user: { id: 'user-a' }, status: 'signedIn' }));
   const tokenStorage = createTokenStorage(createFakeDevice().secureStorage);
-  await tokenStorage.updateTokens(() => ({ userId: 'user-a', accessToken: 'access-1', refreshToken: 'refresh-1' }));
+  await tokenStorage.updateTokens(() => ({
+    userId: 'user-a',
+    accessToken: 'access-1',
+    refreshToken: 'refresh-1',
+  }));
   const publicApi = createPublicApiClient(SERVER_URL);
   const tokens = createTokenProvider({ publicApi, tokenStorage, authStore }, 'user-a');
   const api = createApiClient(SERVER_URL, tokens);
@@ -83,4 +87,15 @@ test('a refresh that finishes after sign-out stores no tokens', async () => {
   await fetchStatus();
 
   expect(await tokenStorage.readTokens()).toBeNull();
+});
+
+test('the rejection of an old refresh token does not expire a newer sign-in', async () => {
+  const { fetchStatus, handleRefresh, authStore, tokenStorage } = await createExpiredClient();
+  handleRefresh.mockImplementation(async () => {
+    await tokenStorage.updateTokens(() => ({ userId: 'user-a', ...NEW_TOKENS }));
+    return createResponse(401, { code: 'invalid_token', message: 'Invalid token.' });
+  });
+
+  expect(await fetchStatus()).toBe(200);
+  expect(authStore.getState().status).toBe('signedIn');
 });
