@@ -89,13 +89,19 @@ async function deleteRedundantUploadJobs(
  * After a new epoch, another device can recreate a clip that this one holds as local-only. No outbox
  * tells which copy is newer, so the local one adds its tags and the details that the server lacks.
  */
-function restoreUntrackedEdits(
+async function restoreUntrackedEdits(
   transaction: Transaction,
   serverClip: ServerClip,
   localClip: Clip,
 ): Promise<void> {
+  // A tag that stayed on the clip would not count as an addition, and so would never be sent.
+  await transaction.run(
+    `DELETE FROM clip_tags
+     WHERE clip_id = ? AND NOT (SELECT exists_on_server FROM tags WHERE id = tag_id)`,
+    [localClip.id],
+  );
   const serverDetails = getEditedDetails(serverClip);
-  return updateClips(transaction, [localClip.id], {
+  await updateClips(transaction, [localClip.id], {
     ...omitBy(getEditedDetails(localClip), (_value, field) => field in serverDetails),
     addTagIds: localClip.tags.map((tag) => tag.id),
   });

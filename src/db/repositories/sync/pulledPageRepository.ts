@@ -6,6 +6,7 @@ import { listClipFilePaths } from '@/src/db/repositories/clipRepository';
 import {
   findCollectionById,
   replaceCollectionClips,
+  updateCollection,
 } from '@/src/db/repositories/collectionRepository';
 import { filterServerIds, purgeEntities } from '@/src/db/repositories/outboxRepository';
 import { insertRows } from '@/src/db/repositories/sqlHelpers';
@@ -46,7 +47,8 @@ async function saveCollection(
   transaction: Transaction,
   { id, name, kind, shared, updatedAt, clipIds }: ServerCollection,
 ): Promise<void> {
-  const localIds = (await findCollectionById(transaction, id))?.clipIds ?? [];
+  const localCollection = await findCollectionById(transaction, id);
+  const localIds = localCollection?.clipIds ?? [];
   const localOnlyIds = difference(localIds, await filterServerIds(transaction, 'clip', localIds));
   const row = {
     id,
@@ -59,6 +61,12 @@ async function saveCollection(
   await insertRows(transaction, 'collections', [row], { isUpsert: true });
   const memberIds = insertLocalOnlyMembers(clipIds, localIds, new Set(localOnlyIds));
   await replaceCollectionClips(transaction, id, memberIds);
+
+  // Additions to a local-only collection, as after a new epoch, have no outbox entries.
+  const addClipIds = difference(localIds, memberIds);
+  if (localCollection?.existsOnServer === false && addClipIds.length > 0) {
+    await updateCollection(transaction, id, { addClipIds });
+  }
 }
 
 /** Stores a page's rows. The server includes every row that they reference. */
