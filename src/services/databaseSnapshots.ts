@@ -1,6 +1,7 @@
 import type { RecoverableDatabase } from '@/src/db/recovery';
 import type { CrashReporter } from '@/src/device/crashReporter';
 import type { AppStateStore } from '@/src/store/appStateStore';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 
 interface SnapshotDependencies {
   database: Pick<RecoverableDatabase, 'saveSnapshot' | 'subscribe'>;
@@ -8,30 +9,42 @@ interface SnapshotDependencies {
   crashReporter: Pick<CrashReporter, 'reportError'>;
 }
 
+const FOREGROUND_DELAY_MS = 5 * 60_000;
+
 /**
- * Saves a snapshot when the app leaves the foreground with changes, since no screen is waiting for
- * the database then. Returns the stop function.
+ * Saves a snapshot of a changed database when the app leaves the foreground. A crash skips that, so
+ * it also saves five minutes after a change; no sooner, because a snapshot blocks other queries.
  */
 export function startDatabaseSnapshots({
   database,
   appStateStore,
   crashReporter,
 }: SnapshotDependencies): () => void {
-  // The previous process may have been killed before its snapshot.
-  let isSnapshotStale = true;
+  let isSnapshotStale = false;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const unsubscribeFunctions = [
-    database.subscribe(() => {
+  function markSnapshotStale(): void {
+    isSnapshotStale = true;
+    timer ??= setTimeout(saveSnapshot, FOREGROUND_DELAY_MS);
+  }
+
+  function saveSnapshot(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    isSnapshotStale = false;
+    database.saveSnapshot().catch((error: unknown) => {
       isSnapshotStale = true;
-    }),
+      crashReporter.reportError(error);
+    });
+  }
+
+  // The previous process may have been killed before its snapshot.
+  markSnapshotStale();
+  return combineCleanups([
+    database.subscribe(markSnapshotStale),
     appStateStore.subscribe(({ isForeground }) => {
-      if (isForeground || !isSnapshotStale) return;
-      isSnapshotStale = false;
-      database.saveSnapshot().catch((error: unknown) => {
-        isSnapshotStale = true;
-        crashReporter.reportError(error);
-      });
+      if (!isForeground && isSnapshotStale) saveSnapshot();
     }),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    () => clearTimeout(timer),
+  ]);
 }
