@@ -17,10 +17,10 @@ interface AccountProviderProps {
 
 /** Provides one user's services, query cache and theme, and runs the services while mounted. */
 export function AccountProvider({ services, children }: AccountProviderProps): ReactElement {
-  const { crashReporter, database, preferencesStore, userId } = services;
+  const { crashReporter, database, preferencesStore } = services;
   const [queryClient] = useState(() => createQueryClient(crashReporter));
   const [persistOptions] = useState(() => createPersistOptions(services));
-  const { themeName, isCrashReportingEnabled } = useStore(preferencesStore);
+  const { themeName } = useStore(preferencesStore);
   const { isOnline } = useStore(services.connectivityStore);
   const { isForeground } = useStore(services.appStateStore);
   const hasValidTokens = useStore(services.authStore, ({ status }) => status === 'signedIn');
@@ -33,11 +33,6 @@ export function AccountProvider({ services, children }: AccountProviderProps): R
     () => (hasValidTokens ? startNetworkServices(services) : undefined),
     [hasValidTokens, services],
   );
-  useEffect(() => {
-    crashReporter.setEnabled(isCrashReportingEnabled);
-    crashReporter.setUserId(userId);
-    return () => crashReporter.setUserId(null);
-  }, [crashReporter, isCrashReportingEnabled, userId]);
 
   return (
     <ServicesContext value={services}>

@@ -7,6 +7,7 @@ import { createAppStateStore, type AppStateStore } from '@/src/store/appStateSto
 import { loadAuthStore, type AuthStore } from '@/src/store/authStore';
 import { createConnectivityStore, type ConnectivityStore } from '@/src/store/connectivityStore';
 
+import { resumeAccountErasure } from './account/accountErasure';
 import { createAuthService, type AuthService } from './auth/authService';
 import { createTokenStorage, type TokenStorage } from './auth/tokenStorage';
 
@@ -41,7 +42,7 @@ export async function createAppServices(environment: AppEnvironment): Promise<Ap
     await notifications.cancelWeeklyReminder();
   }
 
-  return {
+  const services: AppServices = {
     ...environment,
     publicApi,
     auth: createAuthService({ publicApi, tokenStorage, authStore, crashReporter }),
@@ -51,4 +52,6 @@ export async function createAppServices(environment: AppEnvironment): Promise<Ap
     connectivityStore,
     crashReporter,
   };
+  await resumeAccountErasure(services).catch((error: unknown) => crashReporter.reportError(error));
+  return services;
 }

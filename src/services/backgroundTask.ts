@@ -11,7 +11,8 @@ export async function runBackgroundTask(
   if (!user || status !== 'signedIn') return container.device.backgroundTask.unregister();
 
   const services = await container.loadAccountServices(user);
-  services.crashReporter.setEnabled(services.preferencesStore.getState().isCrashReportingEnabled);
+  // A suspended process receives no network events.
+  services.connectivityStore.setState(await services.device.network.getStatus());
   await postUnreadNotifications(services).catch((error: unknown) =>
     reportUnexpectedError(services.crashReporter, error),
   );

@@ -2,7 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { useAccountServices } from '@/src/hooks/useServices';
-import { eraseAccountData } from '@/src/services/account/accountServices';
+import { eraseAccountData } from '@/src/services/account/accountErasure';
 import { deleteAccount } from '@/src/services/account/deleteAccount';
 import { showToast } from '@/src/store/toastStore';
 

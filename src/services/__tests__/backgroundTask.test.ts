@@ -90,3 +90,13 @@ test('a run after sign-out unregisters the task', async () => {
 
   expect(device.controls.getState().isBackgroundTaskRegistered).toBe(false);
 });
+
+test('a run uploads nothing if the phone left Wi-Fi while the app was suspended', async () => {
+  const { device, store, addClip, runTask } = await createBackgroundFixture();
+  jest.spyOn(device.network, 'getStatus').mockResolvedValue({ isOnline: true, isUnmetered: false });
+  await addClip();
+
+  await runTask();
+
+  expect(store.uploads).toEqual([]);
+});

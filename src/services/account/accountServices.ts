@@ -1,9 +1,8 @@
 import { createApiClient, type ApiClient, type TokenProvider } from '@/src/api/client';
 import { createRealtimeClient, type RealtimeClient } from '@/src/api/realtimeClient';
 import type { Profile } from '@/src/api/types';
-import { deleteAccountDatabase, openAccountDatabase } from '@/src/db/accountDatabase';
+import { openAccountDatabase } from '@/src/db/accountDatabase';
 import type { RecoverableDatabase } from '@/src/db/recovery';
-import { getAccountDirectory } from '@/src/device/storagePaths';
 import type { AppServices } from '@/src/services/appServices';
 import { createTokenProvider } from '@/src/services/auth/tokenProvider';
 import { PosterService } from '@/src/services/backup/posterService';
@@ -14,6 +13,7 @@ import { loadPreferencesStore, type PreferencesStore } from '@/src/store/prefere
 import { loadProfileStore, type ProfileStore } from '@/src/store/profileStore';
 
 import { createAccountStorage, type AccountStorage } from './accountStorage';
+import { configureCrashReporting } from './crashReporting';
 import { createProfileService, type ProfileService } from './profileService';
 
 /** The services of one signed-in user. Nothing in it is shared with another user of the device. */
@@ -39,9 +39,11 @@ export async function createAccountServices(
 ): Promise<AccountServices> {
   const userId = user.id;
   const storage = createAccountStorage(userId);
-  const [database, preferencesStore, profileStore] = await Promise.all([
+  const preferencesStore = await loadPreferencesStore(storage);
+  // First, so that the opt-out covers a failure to open the database.
+  configureCrashReporting({ ...app, userId, preferencesStore });
+  const [database, profileStore] = await Promise.all([
     openAccountDatabase(userId),
-    loadPreferencesStore(storage),
     loadProfileStore(storage, user),
   ]);
   const tokens = createTokenProvider(app, userId);
@@ -67,12 +69,4 @@ export function startNetworkServices(services: AccountServices): () => void {
   const { sync, realtime, uploadQueue, posters } = services;
   const stopFunctions = [sync, realtime, uploadQueue, posters].map((service) => service.start());
   return () => stopFunctions.forEach((stop) => stop());
-}
-
-/** Signs out and deletes the user's library, files, preferences and feed cache from this device. */
-export async function eraseAccountData(services: AccountServices): Promise<void> {
-  await services.auth.signOut();
-  await services.storage.eraseItems();
-  await deleteAccountDatabase(services.userId);
-  await services.device.fileStorage.deleteDirectory(getAccountDirectory(services.userId));
 }

@@ -1,7 +1,8 @@
 import { unwrapResponse } from '@/src/api/client';
 import { ApiError } from '@/src/api/errors';
 
-import { eraseAccountData, type AccountServices } from './accountServices';
+import { eraseAccountData } from './accountErasure';
+import type { AccountServices } from './accountServices';
 
 /** Erases this device's copy only after the server has confirmed the deletion. */
 export async function deleteAccount(services: AccountServices): Promise<void> {

@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { omitBy } from 'es-toolkit';
+import { isEqual, omitBy } from 'es-toolkit';
 
 import { unwrapResponse, type ApiClient } from '@/src/api/client';
 import type { Profile, ProfileChanges } from '@/src/api/types';
@@ -45,7 +45,9 @@ export function createProfileService({
         profileStore.getState().pendingChanges,
         (value, field) => value === sentChanges[field],
       );
-      profileStore.setState({ profile: { ...serverProfile, ...pendingChanges }, pendingChanges });
+      const state = { profile: { ...serverProfile, ...pendingChanges }, pendingChanges };
+      // Every store update renders the screens and cuts the upload queue's backoff short.
+      if (!isEqual(state, profileStore.getState())) profileStore.setState(state);
     });
   }
 

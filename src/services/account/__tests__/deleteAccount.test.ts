@@ -1,6 +1,7 @@
 import { NetworkError } from '@/src/api/errors';
 import { createTestAccountServices } from '@/src/services/__tests__/support/testServices';
 import { deleteAccount } from '@/src/services/account/deleteAccount';
+import { createAppServices } from '@/src/services/appServices';
 
 const INVALID_TOKEN = { code: 'invalid_token', message: 'Invalid token.' };
 
@@ -38,6 +39,17 @@ test('completes when an earlier attempt already deleted the account', async () =
   server.setResponse('POST /auth/refresh', 401, { code: 'account_deleted', message: 'Deleted.' });
 
   await deleteAccount(services);
+
+  expect(databaseFiles.contents.has('user-1')).toBe(false);
+});
+
+test('the next launch completes an interrupted erasure', async () => {
+  const { services, server, databaseFiles } = await createTestAccountServices();
+  server.setResponse('DELETE /account', 204);
+  jest.spyOn(services.storage, 'eraseItems').mockRejectedValue(new Error('Process killed'));
+  await expect(deleteAccount(services)).rejects.toThrow('Process killed');
+
+  await createAppServices(services);
 
   expect(databaseFiles.contents.has('user-1')).toBe(false);
 });
