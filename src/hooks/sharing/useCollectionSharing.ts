@@ -30,11 +30,17 @@ export function useCollectionSharing(collection: Collection): CollectionSharing 
   const services = useAccountServices();
   const isOnline = useIsOnline();
   const { id, name, clipIds, shared } = collection;
-  const { data: clips = [], isPending: isLoading } = useLibraryQuery(
+  const {
+    data: clips = [],
+    isPending,
+    isPlaceholderData,
+  } = useLibraryQuery(
     ['collectionSharing', clipIds],
     (database) => findClipsByIds(database, clipIds),
     { placeholderData: keepPreviousData },
   );
+  // The placeholder lists the previous members, which must not be the ones that get shared.
+  const isLoading = isPending || isPlaceholderData;
   const shareableClipIds = listShareableClipIds(clips);
   const sharedClipCount = clips.filter((clip) => clip.shared).length;
 
