@@ -105,7 +105,7 @@ test.describe('after the cloud copies are removed', () => {
   }) => {
     await removeCloudCopies(user);
 
-    expect(await firstClient.sync.publishClips([clipId])).toEqual([]);
+    expect(await firstClient.sync.publishClipForUpload(clipId)).toBeNull();
   });
 
   test('turning backup on again keeps the edits of both devices', async ({

@@ -30,8 +30,14 @@ export async function enqueueMutations(
   await insertRows(transaction, 'outbox', rows);
 }
 
-export async function findOldestEntry(queryable: Queryable): Promise<OutboxEntry | null> {
-  const row = await queryable.getFirst<OutboxRow>(`${SELECT_ENTRIES} ORDER BY sequence LIMIT 1`);
+export async function findOldestEntry(
+  queryable: Queryable,
+  excludedEntityIds: readonly string[] = [],
+): Promise<OutboxEntry | null> {
+  const row = await queryable.getFirst<OutboxRow>(
+    `${SELECT_ENTRIES} WHERE entity_id NOT IN ${JSON_LIST} ORDER BY sequence LIMIT 1`,
+    [JSON.stringify(excludedEntityIds)],
+  );
   return row && mapOutboxRow(row);
 }
 

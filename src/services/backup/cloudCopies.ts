@@ -1,18 +1,16 @@
 import { type ApiClient, unwrapResponse } from '@/src/api/client';
 import type { Schemas } from '@/src/api/types';
-import type { Database } from '@/src/db/connection';
 import { countCloudOnlyClips } from '@/src/db/repositories/backupRepository';
+import { detachLibraryFromServer } from '@/src/db/repositories/sync/syncStateRepository';
 import type { ProfileService } from '@/src/services/account/profileService';
-import type { SyncService } from '@/src/services/sync/syncService';
+import { pullCommandResult, type CommandDependencies } from '@/src/services/sync/pullCommandResult';
 
-interface CloudCopyDependencies {
+interface CloudCopyDependencies extends CommandDependencies {
   api: ApiClient;
-  database: Database;
   profile: Pick<ProfileService, 'updateProfile'>;
-  sync: Pick<SyncService, 'pullChanges'>;
 }
 
-export interface RemovalImpact {
+interface RemovalImpact {
   cloudOnlyCount: number;
   sharedCount: number;
 }
@@ -34,14 +32,11 @@ export async function getRemovalImpact({
   };
 }
 
-export async function removeCloudCopies({
-  api,
-  profile,
-  sync,
-}: CloudCopyDependencies): Promise<void> {
+export async function removeCloudCopies(dependencies: CloudCopyDependencies): Promise<void> {
+  const { api, profile, sync } = dependencies;
   // Backup stops first, and the pull waits for the row in flight, so that none survives the removal.
   profile.updateProfile({ backupEnabled: false });
   await sync.pullChanges();
   unwrapResponse(await api.DELETE('/account/cloud-copies'));
-  await sync.pullChanges();
+  await pullCommandResult(dependencies, detachLibraryFromServer);
 }

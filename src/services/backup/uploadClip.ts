@@ -41,7 +41,7 @@ async function sendVideo(
 
 /**
  * Makes one attempt and returns the clip's state on the server. Returns null if the job is obsolete:
- * the clip was deleted or merged into a duplicate, or the cloud copies were removed.
+ * the clip was deleted or merged into a duplicate, or backup was turned off.
  */
 export async function uploadClip(
   dependencies: UploadDependencies,
@@ -49,7 +49,7 @@ export async function uploadClip(
   options: TransferOptions,
 ): Promise<CloudState | null> {
   const { api, device, sync } = dependencies;
-  const [clip] = await sync.publishClips([job.clipId]);
+  const clip = await sync.publishClipForUpload(job.clipId);
   if (clip?.id !== job.clipId) return null;
   const cloudState = job.wasStarted ? await confirmEarlierUpload(api, clip.id) : clip.cloudState;
   if (isUploaded(cloudState)) return cloudState;

@@ -13,7 +13,7 @@ export interface UploadDependencies {
   api: ApiClient;
   database: Database;
   device: DeviceAdapters;
-  sync: Pick<SyncService, 'publishClips'>;
+  sync: Pick<SyncService, 'publishClipForUpload'>;
   appStateStore: AppStateStore;
   authStore: AuthStore;
   connectivityStore: ConnectivityStore;

@@ -3,23 +3,23 @@ import { Mutex } from 'async-mutex';
 import type { Transaction } from '@/src/db/connection';
 import { findClipsByIds } from '@/src/db/repositories/clipRepository';
 import { findCollectionById } from '@/src/db/repositories/collectionRepository';
-import { findOldestEntry } from '@/src/db/repositories/outboxRepository';
 import {
   enqueueClipCreations,
   enqueueCollectionCreation,
   enqueueCreation,
   findLocalOnlyEntity,
 } from '@/src/db/repositories/sync/publicationRepository';
-import { getSyncState } from '@/src/db/repositories/sync/syncStateRepository';
 import type { Clip, Collection } from '@/src/types/library';
 import type { EntityReference } from '@/src/types/outbox';
 
 import { pullChanges } from './pullChanges';
-import { pushChanges } from './pushChanges';
+import { findNextEntry, pushChanges } from './pushChanges';
 import type { SyncContext, SyncEngineDependencies } from './syncContext';
 
 /** Splits a first backup into runs, so that changes from other devices keep arriving meanwhile. */
 const MAX_CREATIONS_PER_PUSH = 100;
+
+type EnqueueFunction = (transaction: Transaction) => Promise<void>;
 
 /**
  * Exchanges the library with the server. Pulls and pushes never overlap: a page that was read before
@@ -30,11 +30,16 @@ export class SyncEngine {
   private readonly context: SyncContext;
 
   constructor(dependencies: SyncEngineDependencies) {
-    this.context = { ...dependencies, mergedClipIds: new Map(), rejectedCreations: new Map() };
+    this.context = {
+      ...dependencies,
+      mergedClipIds: new Map(),
+      rejectedCreations: new Map(),
+      deferredRows: [],
+    };
   }
 
   pullChanges(): Promise<void> {
-    return this.mutex.runExclusive(() => pullChanges(this.context));
+    return this.mutex.runExclusive(() => this.startExchange());
   }
 
   /** Sends the outbox and then, while backup is active, a batch of the rows that the server lacks. */
@@ -46,21 +51,40 @@ export class SyncEngine {
   }
 
   async hasUnsentChanges(): Promise<boolean> {
-    const change = (await findOldestEntry(this.context.database)) ?? (await this.findRowToBackUp());
+    const change = (await findNextEntry(this.context)) ?? (await this.findRowToBackUp());
     return change !== null;
   }
 
-  async publishClips(clipIds: readonly string[]): Promise<Clip[]> {
+  /** `mayCreate` is evaluated after the pull, which can reveal that the cloud copies were removed. */
+  publishClips(clipIds: readonly string[], mayCreate = (): boolean => true): Promise<Clip[]> {
     const { database, mergedClipIds } = this.context;
-    const getCurrentIds = (): string[] => clipIds.map((id) => mergedClipIds.get(id) ?? id);
-    await this.publishRows((transaction) => enqueueClipCreations(transaction, getCurrentIds()));
-    return this.filterPublishedRows(await findClipsByIds(database, getCurrentIds()));
+    return this.mutex.runExclusive(async () => {
+      const getCurrentIds = (): string[] => clipIds.map((id) => mergedClipIds.get(id) ?? id);
+      await this.startExchange();
+      await this.enqueueAndPush((transaction) =>
+        enqueueClipCreations(transaction, mayCreate() ? getCurrentIds() : []),
+      );
+      const clips = await findClipsByIds(database, getCurrentIds());
+      clips.forEach((clip) => this.assertAccepted(clip));
+      return clips.filter((clip) => clip.existsOnServer);
+    });
   }
 
-  async publishCollection(collectionId: string): Promise<Collection | null> {
-    await this.publishRows((transaction) => enqueueCollectionCreation(transaction, collectionId));
-    const collection = await findCollectionById(this.context.database, collectionId);
-    return this.filterPublishedRows(collection ? [collection] : [])[0] ?? null;
+  publishCollection(collectionId: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      await this.startExchange();
+      await this.enqueueAndPush((transaction) =>
+        enqueueCollectionCreation(transaction, collectionId),
+      );
+      const collection = await findCollectionById(this.context.database, collectionId);
+      if (collection) this.assertAccepted(collection);
+    });
+  }
+
+  /** Every exchange begins with a pull, and gives the deferred rows another attempt. */
+  private startExchange(): Promise<void> {
+    this.context.deferredRows = [];
+    return pullChanges(this.context);
   }
 
   private async findRowToBackUp(): Promise<EntityReference | null> {
@@ -75,30 +99,17 @@ export class SyncEngine {
     return entity !== null;
   }
 
-  private publishRows(enqueue: (transaction: Transaction) => Promise<void>): Promise<void> {
-    const { database } = this.context;
-    return this.mutex.runExclusive(async () => {
-      const { epoch } = await getSyncState(database);
-      await pullChanges(this.context);
-      const wereCloudCopiesRemoved =
-        epoch !== null && epoch !== (await getSyncState(database)).epoch;
-      if (!wereCloudCopiesRemoved) await this.enqueueAndPush(enqueue);
-    });
-  }
-
-  private async enqueueAndPush(
-    enqueue: (transaction: Transaction) => Promise<void>,
-  ): Promise<void> {
+  private async enqueueAndPush(enqueue: EnqueueFunction): Promise<void> {
     await this.context.database.runTransaction(enqueue, { isSilent: true });
     await pushChanges(this.context);
   }
 
-  /** Throws the server's error for a row that it refused to create. */
-  private filterPublishedRows<Row extends Clip | Collection>(rows: Row[]): Row[] {
-    for (const row of rows) {
-      const rejection = this.context.rejectedCreations.get(row.id);
-      if (rejection && !row.existsOnServer) throw rejection;
-    }
-    return rows.filter((row) => row.existsOnServer);
+  /** Throws the server's error if it refused to create `row`, or failed on one of its entries. */
+  private assertAccepted({ id, existsOnServer }: Clip | Collection): void {
+    const { deferredRows, rejectedCreations } = this.context;
+    const error = existsOnServer
+      ? deferredRows.find(({ entityId }) => entityId === id)?.error
+      : rejectedCreations.get(id);
+    if (error) throw error;
   }
 }

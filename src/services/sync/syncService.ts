@@ -1,14 +1,14 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import { getSyncState } from '@/src/db/repositories/sync/syncStateRepository';
-import type { Clip, Collection } from '@/src/types/library';
+import type { Clip } from '@/src/types/library';
 
 import { isBackupActive } from './isBackupActive';
 import type { SyncEngineDependencies } from './syncContext';
 import { SyncEngine } from './syncEngine';
 import { startSyncTriggers, type SyncTriggerSources } from './syncTriggers';
 
-export interface SyncStatus {
+interface SyncStatus {
   /** True while this device downloads the account's library for the first time. */
   isRestoring: boolean;
 }
@@ -23,11 +23,13 @@ export interface SyncService {
   /**
    * Makes sure that the server has the clips, their tags and their pending edits, even with backup
    * off. Use the returned clips from then on: a duplicate takes the id that the server knows. Clips
-   * that were deleted, or whose cloud copies were just removed, are left out.
+   * that were deleted are left out.
    */
   publishClips(clipIds: readonly string[]): Promise<Clip[]>;
-  /** As `publishClips`, for a collection with all its clips. */
-  publishCollection(collectionId: string): Promise<Collection | null>;
+  /** As `publishClips`, but creates the clip only if the server confirms that backup is still on. */
+  publishClipForUpload(clipId: string): Promise<Clip | null>;
+  /** As `publishClips`, for a collection. It creates none of the collection's clips. */
+  publishCollection(collectionId: string): Promise<void>;
   /** Syncs automatically until the returned function is called. */
   start(): () => void;
 }
@@ -58,9 +60,16 @@ export function createSyncService(dependencies: SyncServiceDependencies): SyncSe
     await engine.pushChanges();
   }
 
+  async function publishClipForUpload(clipId: string): Promise<Clip | null> {
+    await profile.syncProfile();
+    const [clip] = await engine.publishClips([clipId], () => isBackupActive(dependencies));
+    return clip ?? null;
+  }
+
   return {
     statusStore,
     syncAccount,
+    publishClipForUpload,
     pullChanges: () => engine.pullChanges(),
     publishClips: (clipIds) => engine.publishClips(clipIds),
     publishCollection: (collectionId) => engine.publishCollection(collectionId),
@@ -68,6 +77,7 @@ export function createSyncService(dependencies: SyncServiceDependencies): SyncSe
       startSyncTriggers(dependencies, {
         syncAccount,
         syncLibrary,
+        syncProfile: profile.syncProfile,
         hasUnsentChanges: () => engine.hasUnsentChanges(),
       }),
   };

@@ -26,6 +26,7 @@ export interface SyncTriggerSources {
 interface SyncActions {
   syncAccount(): Promise<void>;
   syncLibrary(): Promise<void>;
+  syncProfile(): Promise<void>;
   hasUnsentChanges(): Promise<boolean>;
 }
 
@@ -53,9 +54,10 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
     if (await actions.hasUnsentChanges()) requestRun();
   }
 
-  const { requestRun, stop } = createSyncScheduler(syncStaleData, (error) =>
-    reportUnexpectedError(sources.crashReporter, error),
-  );
+  const reportError = (error: unknown): void => reportUnexpectedError(sources.crashReporter, error);
+  const { requestRun, stop } = createSyncScheduler(syncStaleData, reportError);
+  // A separate scheduler, so that a long push stops as soon as another device turns backup off.
+  const profileScheduler = createSyncScheduler(actions.syncProfile, reportError);
 
   function requestRefresh(): void {
     requestedRefreshCount += 1;
@@ -71,7 +73,7 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
     appStateStore.subscribe(requestRefreshInForeground),
     connectivityStore.subscribe(requestRefresh),
     realtime.subscribe('ready', requestRefresh),
-    realtime.subscribe('accountChanged', requestRefresh),
+    realtime.subscribe('accountChanged', profileScheduler.requestRun),
     realtime.subscribe('sync', ({ revision }) => {
       announcedRevision = Math.max(announcedRevision, revision);
       requestRun();
@@ -88,5 +90,6 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
     clearInterval(pollTimer);
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     stop();
+    profileScheduler.stop();
   };
 }

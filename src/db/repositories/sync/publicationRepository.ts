@@ -7,7 +7,11 @@ import {
   findCollectionById,
   listCollectionsWithClips,
 } from '@/src/db/repositories/collectionRepository';
-import { enqueueMutations, setExistsOnServer } from '@/src/db/repositories/outboxRepository';
+import {
+  enqueueMutations,
+  filterServerIds,
+  setExistsOnServer,
+} from '@/src/db/repositories/outboxRepository';
 import { enqueueTagCreations } from '@/src/db/repositories/tagRepository';
 import type { EntityReference } from '@/src/types/outbox';
 import { SYNCED_CLIP_FIELDS } from '@/src/utils/clipChanges';
@@ -46,17 +50,16 @@ export async function enqueueClipCreations(
   await enqueueMemberships(transaction, createdIds);
 }
 
-/** Enqueues whatever the server lacks of a collection, its clips and their tags. */
+/** Omits the members that the server lacks. Each one joins when its own creation is enqueued. */
 export async function enqueueCollectionCreation(
   transaction: Transaction,
   collectionId: string,
 ): Promise<void> {
   const collection = await findCollectionById(transaction, collectionId);
-  if (!collection) return;
-  await enqueueClipCreations(transaction, collection.clipIds);
-  if (collection.existsOnServer) return;
+  if (!collection || collection.existsOnServer) return;
 
-  const payload = pick(collection, ['name', 'kind', 'clipIds', 'updatedAt']);
+  const clipIds = await filterServerIds(transaction, 'clip', collection.clipIds);
+  const payload = { ...pick(collection, ['name', 'kind', 'updatedAt']), clipIds };
   await enqueueMutations(transaction, [
     { entityType: 'collection', entityId: collectionId, operation: 'create', payload },
   ]);

@@ -34,10 +34,10 @@ test.each(['mobile', 'offline'] as const)(
 
 test('leaving Wi-Fi while the metadata is sent stages no video', async () => {
   const { device, services, addClip } = await createBackupFixture();
-  const { publishClips } = services.sync;
-  jest.spyOn(services.sync, 'publishClips').mockImplementation((clipIds) => {
+  const { publishClipForUpload } = services.sync;
+  jest.spyOn(services.sync, 'publishClipForUpload').mockImplementation((clipId) => {
     device.controls.setState({ network: 'mobile' });
-    return publishClips(clipIds);
+    return publishClipForUpload(clipId);
   });
   await addClip();
 

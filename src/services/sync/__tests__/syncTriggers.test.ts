@@ -22,7 +22,12 @@ async function startTriggers() {
     profileStore: createStore(() => ({ profile: { backupEnabled: false } })),
     crashReporter: { reportError: jest.fn() },
   };
-  const actions = { syncAccount: jest.fn(), syncLibrary: jest.fn(), hasUnsentChanges: jest.fn() };
+  const actions = {
+    syncAccount: jest.fn(),
+    syncLibrary: jest.fn(),
+    syncProfile: jest.fn(),
+    hasUnsentChanges: jest.fn(),
+  };
   jest.useFakeTimers();
   const stopTriggers = startSyncTriggers(sources as unknown as SyncTriggerSources, actions);
   await jest.advanceTimersByTimeAsync(1000);
@@ -44,7 +49,6 @@ it.each<TriggerCase>([
   ['foregrounding', ({ appStateStore }) => appStateStore.setState({ isForeground: true })],
   ['a network change', ({ connectivityStore }) => connectivityStore.setState({ isOnline: true })],
   ['a WebSocket reconnection', ({ events }) => events.emit('ready')],
-  ['a profile change elsewhere', ({ events }) => events.emit('accountChanged')],
   ['a minute without events', () => jest.advanceTimersByTimeAsync(60_000)],
 ])('syncs the account again after %s', async (_name, fireTrigger) => {
   const triggers = await startTriggers();
@@ -80,6 +84,17 @@ it.each<TriggerCase>([
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(triggers.syncLibrary).not.toHaveBeenCalled();
+});
+
+it('syncs a profile change from another device during a long run', async () => {
+  const { events, syncLibrary, syncProfile } = await startTriggers();
+  syncLibrary.mockReturnValue(new Promise(() => {}));
+  events.emit('sync', { revision: 1 });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  events.emit('accountChanged');
+
+  expect(syncProfile).toHaveBeenCalledTimes(1);
 });
 
 it('coalesces a burst of events into two runs', async () => {
