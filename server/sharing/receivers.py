@@ -72,7 +72,8 @@ def handle_collection_deleted(
 
 @receiver(cloud_copies_removing)
 def handle_cloud_copies_removing(owner_id: UUID, **kwargs: Any) -> None:
-    clips = Clip.objects.filter(owner_id=owner_id, shared_at__isnull=False)
+    # The row locks serve the same purpose as in `handle_clip_deleting`.
+    clips = Clip.objects.select_for_update().filter(owner_id=owner_id, shared_at__isnull=False)
     collections = Collection.objects.filter(owner_id=owner_id, shared_at__isnull=False)
     send_feed_changed(
         owner_id,

@@ -25,8 +25,8 @@ def remove_reported_clip(report: Report, moderator: User) -> None:
 
 @transaction.atomic
 def remove_reported_account(report: Report, moderator: User) -> None:
-    _close_reports(report.target_user.received_reports.all(), moderator, ReportStatus.ACTIONED)
     delete_account(report.target_user)
+    _close_reports(report.target_user.received_reports.all(), moderator, ReportStatus.ACTIONED)
 
 
 def _resolve_subject(report: Report, moderator: User, status: ReportStatus) -> None:
