@@ -1,8 +1,11 @@
 import json
+from uuid import uuid4
 
 import pytest
+from django.conf import settings
 from django.core.cache import cache
 from django.test import TestCase
+from redis import Redis
 from rest_framework.test import APIClient
 
 from accounts.tests.factories import UserFactory, create_access_token
@@ -72,3 +75,13 @@ async def redis_proxy(settings):
     await proxy.start_forwarding()
     yield proxy
     await proxy.stop_forwarding()
+
+
+@pytest.fixture(scope="module")
+def redis_key_prefix():
+    """A REDIS_KEY_PREFIX for subprocesses, which use the real Redis server."""
+    key_prefix = f"test-{uuid4()}"
+    yield key_prefix
+    with Redis.from_url(settings.REDIS_URL) as redis:
+        for key in redis.scan_iter(f"{key_prefix}*"):
+            redis.delete(key)

@@ -21,7 +21,6 @@ DEBUG = False
 SECRET_KEY = env.str("SECRET_KEY")
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 ROOT_URLCONF = "config.urls"
-ASGI_APPLICATION = "config.asgi.application"
 APPEND_SLASH = False
 TIME_ZONE = "UTC"
 USE_I18N = False
@@ -96,26 +95,29 @@ if DATABASE_POOL_SIZE:
         "min_size": 1,
         "max_size": DATABASE_POOL_SIZE,
         "timeout": 10,
+        # The pool's backoff doubles until this limit, which delays recovery from a long outage.
+        "reconnect_timeout": 5,
     }
 
 # Redis
 
 REDIS_URL: str = env.str("REDIS_URL")
 REDIS_KEY_PREFIX: str = env.str("REDIS_KEY_PREFIX", default="liftreel")
+REDIS_TIMEOUTS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 
 CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
         "KEY_PREFIX": f"{REDIS_KEY_PREFIX}:cache",
-        "OPTIONS": {"socket_connect_timeout": 2, "socket_timeout": 2},
+        "OPTIONS": REDIS_TIMEOUTS,
     },
 }
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [{"address": REDIS_URL}], "prefix": f"{REDIS_KEY_PREFIX}.channels"},
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": f"{REDIS_KEY_PREFIX}.channels"},
     },
 }
 
@@ -123,12 +125,15 @@ CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
 
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {
+    **REDIS_TIMEOUTS,
     "global_keyprefix": f"{REDIS_KEY_PREFIX}:celery:",
     # With it, a worker that holds a task exits when Redis restarts. Without it, a killed worker's
     # messages are not redelivered, so the periodic tasks requeue that work from PostgreSQL.
     "ack_emulation": False,
 }
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+# One retry replaces a stale connection. More would hold a request past the app's 15 s timeout.
+CELERY_TASK_PUBLISH_RETRY_POLICY = {"max_retries": 1}
 CELERY_TASK_DEFAULT_QUEUE = "default"
 # Transcoding has its own queue, so that it cannot delay e-mail.
 CELERY_TASK_QUEUES = {
@@ -163,7 +168,6 @@ STORAGES: dict[str, dict[str, Any]] = {
             "region_name": env.str("S3_REGION", default="us-east-1"),
             "access_key": env.str("S3_ACCESS_KEY_ID"),
             "secret_key": env.str("S3_SECRET_ACCESS_KEY"),
-            "signature_version": "s3v4",
         },
     },
     "staticfiles": {"BACKEND": "whitenoise.storage.CompressedManifestStaticFilesStorage"},

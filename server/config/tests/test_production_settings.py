@@ -1,3 +1,4 @@
+import runpy
 import subprocess
 import sys
 
@@ -47,3 +48,11 @@ def test_every_scheduled_task_exists(task_name):
 
 def test_serves_the_admin_stylesheet(client, db):
     assert client.head("/static/admin/css/base.css").status_code == 200
+
+
+def test_the_database_pool_backs_off_for_at_most_5_seconds(monkeypatch):
+    monkeypatch.setenv("DATABASE_POOL_SIZE", "10")
+
+    databases = runpy.run_path(settings.BASE_DIR / "config/settings.py")["DATABASES"]
+
+    assert databases["default"]["OPTIONS"]["pool"]["reconnect_timeout"] == 5

@@ -5,12 +5,9 @@ import json
 import os
 import time
 from urllib.parse import urlsplit
-from uuid import uuid4
 
 import pytest
-from django.conf import settings
 from django.db import connection
-from redis import Redis
 
 from accounts.tests.factories import UserFactory, create_access_token
 from dev.api_process import open_websocket, receive_message, run_api_process
@@ -23,19 +20,15 @@ TIMEOUT_SECONDS = 120
 
 
 @pytest.fixture(scope="module")
-def ports(django_db_setup):
+def ports(django_db_setup, redis_key_prefix):
     database_path = f"/{connection.settings_dict['NAME']}"
-    key_prefix = f"test-{uuid4()}"
     environment = {
         "DJANGO_SETTINGS_MODULE": "dev.settings",
         "DATABASE_URL": urlsplit(os.environ["DATABASE_URL"])._replace(path=database_path).geturl(),
-        "REDIS_KEY_PREFIX": key_prefix,
+        "REDIS_KEY_PREFIX": redis_key_prefix,
     }
     with run_api_process(environment) as first_port, run_api_process(environment) as second_port:
         yield first_port, second_port
-    with Redis.from_url(settings.REDIS_URL) as redis:
-        for key in redis.scan_iter(f"{key_prefix}*"):
-            redis.delete(key)
 
 
 async def open_websockets(ports, tokens):

@@ -16,8 +16,7 @@ pytestmark = pytest.mark.django_db(transaction=True)
 def application(settings, redis_proxy):
     """Uses the production channel layer, through the proxy."""
     layer = production.CHANNEL_LAYERS["default"]
-    host = {**layer["CONFIG"]["hosts"][0], "address": redis_proxy.url}
-    settings.CHANNEL_LAYERS = {"default": {**layer, "CONFIG": {"hosts": [host]}}}
+    settings.CHANNEL_LAYERS = {"default": {**layer, "CONFIG": {"hosts": [redis_proxy.url]}}}
     return EventConsumer.as_asgi(redis_monitor=RedisMonitor(redis_proxy.url))
 
 

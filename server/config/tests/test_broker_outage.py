@@ -1,31 +1,25 @@
 import asyncio
 import os
+import signal
+import socket
 import sys
-from uuid import uuid4
 
 import pytest
-from redis import Redis
+from kombu.exceptions import OperationalError
 
 from config import celery_app
+
+pytestmark = pytest.mark.filterwarnings("ignore::celery.exceptions.AlwaysEagerIgnored")
 
 TIMEOUT_SECONDS = 120
 
 
 @pytest.fixture
-def key_prefix(settings):
-    key_prefix = f"test-{uuid4()}"
-    yield key_prefix
-    with Redis.from_url(settings.REDIS_URL) as redis:
-        for key in redis.scan_iter(f"{key_prefix}*"):
-            redis.delete(key)
-
-
-@pytest.fixture
-async def worker(settings, redis_proxy, key_prefix):
+async def worker(settings, redis_proxy, redis_key_prefix):
     environment = {
         "DJANGO_SETTINGS_MODULE": "dev.settings",
         "LOG_LEVEL": "INFO",
-        "REDIS_KEY_PREFIX": key_prefix,
+        "REDIS_KEY_PREFIX": redis_key_prefix,
         "REDIS_URL": redis_proxy.url,
     }
     process = await asyncio.create_subprocess_exec(
@@ -34,20 +28,19 @@ async def worker(settings, redis_proxy, key_prefix):
         cwd=settings.BASE_DIR,
         env=os.environ | environment,
         stderr=asyncio.subprocess.PIPE,
+        start_new_session=True,
     )
     yield process
     if process.returncode is None:
-        process.terminate()
+        os.killpg(process.pid, signal.SIGKILL)
     await process.communicate()
 
 
 @pytest.fixture
-def send_task(settings, key_prefix):
-    def send_builtin_task(*, countdown=None):
-        options = {"global_keyprefix": f"{key_prefix}:celery:"}
-        with celery_app.connection_for_write(
-            settings.REDIS_URL, transport_options=options
-        ) as broker:
+def send_task(settings, redis_key_prefix):
+    def send_builtin_task(redis_url=settings.REDIS_URL, *, countdown=None):
+        options = {"global_keyprefix": f"{redis_key_prefix}:celery:"}
+        with celery_app.connection_for_write(redis_url, transport_options=options) as broker:
             celery_app.send_task("celery.accumulate", countdown=countdown, connection=broker)
 
     return send_builtin_task
@@ -62,8 +55,7 @@ async def read_log_until(worker, text):
     return log
 
 
-@pytest.mark.filterwarnings("ignore::celery.exceptions.AlwaysEagerIgnored")
-async def test_survives_a_redis_outage_while_it_holds_a_task(worker, redis_proxy, send_task):
+async def test_a_worker_survives_an_outage_while_it_holds_a_task(worker, redis_proxy, send_task):
     send_task(countdown=3600)
     await read_log_until(worker, "received")
     await redis_proxy.stop_forwarding()
@@ -73,3 +65,11 @@ async def test_survives_a_redis_outage_while_it_holds_a_task(worker, redis_proxy
     send_task()
 
     assert "succeeded" in await read_log_until(worker, "succeeded")
+
+
+async def test_sending_a_task_fails_if_redis_never_answers(send_task):
+    with socket.create_server(("127.0.0.1", 0)) as unresponsive_server:
+        redis_url = f"redis://127.0.0.1:{unresponsive_server.getsockname()[1]}"
+
+        with pytest.raises(OperationalError):
+            await asyncio.wait_for(asyncio.to_thread(send_task, redis_url), TIMEOUT_SECONDS)
