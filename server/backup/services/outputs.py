@@ -2,12 +2,12 @@
 
 from dataclasses import dataclass
 from pathlib import Path
-from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 from backup.models import CloudCopy
 from backup.renditions import create_poster, create_rendition, cut_rendition
 from backup.storage import get_object_store
+from backup.work_directory import create_work_directory
 from library.models import Trim
 
 
@@ -29,7 +29,7 @@ def create_outputs(copy: CloudCopy, trim: Trim | None) -> ProcessingOutputs:
     # Each trim has new keys, so that no cache serves the files of an earlier one.
     trim_prefix = f"{copy.key_prefix}{uuid4()}/"
     poster_key = f"{trim_prefix}poster.jpg"
-    with TemporaryDirectory(prefix="liftreel-") as work_directory:
+    with create_work_directory() as work_directory:
         rendition = Path(work_directory, "rendition.mp4")
         rendition_key = shared_rendition_key = _obtain_rendition(copy, rendition)
         shared_rendition = rendition
