@@ -5,7 +5,7 @@ from rest_framework import serializers
 from accounts.fields import DisplayNameField, NewPasswordField, NormalizedEmailField, PasswordField
 from accounts.models import TrainingStyle, User, WeightUnit
 from accounts.services.sessions import AuthSession
-from common.fields import SixDigitCodeField
+from common.six_digit_codes import SixDigitCodeField
 
 
 class ProfileSerializer(serializers.Serializer[User]):

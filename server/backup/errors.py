@@ -1,4 +1,10 @@
+from common.errors import ApiError
 from library.models import CloudFailureCode
+
+
+class NotBackedUpError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(409, "not_backed_up", "This clip isn't backed up yet.")
 
 
 class InvalidVideoError(Exception):

@@ -5,9 +5,9 @@ from uuid import UUID
 from django.conf import settings
 from django.db.models import Count, Q, Sum
 
+from backup.errors import NotBackedUpError
 from backup.models import CloudCopy, PendingUpload
 from backup.signing import sign_download_url
-from common.errors import ApiError
 from library.models import Clip, CloudState
 from library.selectors import get_owned_clip
 
@@ -71,7 +71,7 @@ def get_original_download(owner_id: UUID, clip_id: UUID) -> OriginalDownload:
     clip = get_owned_clip(owner_id, clip_id)
     copy = CloudCopy.objects.filter(clip=clip, clip__cloud_state=CloudState.BACKED_UP).first()
     if copy is None:
-        raise ApiError(409, "not_backed_up", "This clip isn't backed up yet.")
+        raise NotBackedUpError
     return OriginalDownload(
         *sign_download_url(copy.original_key),
         file_name=f"{clip.id}{copy.file_extension}",

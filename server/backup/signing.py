@@ -8,7 +8,7 @@ from django.utils import timezone
 from backup.storage import get_object_store
 
 URL_LIFETIME = timedelta(hours=1)
-URL_REUSE_SECONDS = 300
+URL_REUSE_SEC = 300
 
 
 class SignedUrl(NamedTuple):
@@ -23,8 +23,8 @@ def sign_download_url(key: str) -> SignedUrl:
     The caller must have authorized access to `key`.
     """
     # The offset keeps the cache's entries from all expiring in the same instant.
-    offset_sec = hash(key) % URL_REUSE_SECONDS
-    return _sign_for_interval(key, int((time() + offset_sec) // URL_REUSE_SECONDS))
+    offset_sec = hash(key) % URL_REUSE_SEC
+    return _sign_for_interval(key, int((time() + offset_sec) // URL_REUSE_SEC))
 
 
 @lru_cache(maxsize=20_000)

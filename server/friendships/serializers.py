@@ -3,7 +3,7 @@ from uuid import UUID
 
 from rest_framework import serializers
 
-from common.fields import SixDigitCodeField
+from common.six_digit_codes import SixDigitCodeField
 from friendships.models import Friendship, FriendshipStatus
 
 

@@ -1,4 +1,3 @@
-from datetime import timedelta
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -8,9 +7,9 @@ from rest_framework.throttling import BaseThrottle, ScopedRateThrottle
 from rest_framework.views import APIView
 
 from accounts.authentication import get_request_user
-from common.rate_limit import RateLimit
 from common.validation import validate_input
 from friendships.events import describe_pairing
+from friendships.rate_limits import REDEEM_LIMIT_PER_ADDRESS, REDEEM_LIMIT_PER_USER
 from friendships.serializers import (
     FriendshipSerializer,
     PairingCodeSerializer,
@@ -20,10 +19,6 @@ from friendships.serializers import (
 )
 from friendships.services.friendships import confirm_friendship, remove_friendship
 from friendships.services.pairing_codes import create_pairing_code, redeem_pairing_code
-
-REDEEM_LIMIT_PER_USER = RateLimit("redeem-code-user", 10, timedelta(minutes=15))
-# Accounts are free, so guesses are also limited by address. Everyone in a gym can share one.
-REDEEM_LIMIT_PER_ADDRESS = RateLimit("redeem-code-address", 100, timedelta(minutes=15))
 
 
 class PairingCodeView(APIView):

@@ -14,10 +14,14 @@ def mark_notifications_read(user: User, *, ids: list[UUID] | None = None) -> Non
     if ids is not None:
         notifications = notifications.filter(id__in=ids)
     if notifications.update(read_at=timezone.now()):
-        send_event([user.id], {"type": "notificationsChanged"})
+        send_notifications_changed([user.id])
 
 
 def delete_notifications(notifications: QuerySet[Notification]) -> None:
     recipient_ids = list(notifications.values_list("recipient_id", flat=True))
     notifications.delete()
+    send_notifications_changed(recipient_ids)
+
+
+def send_notifications_changed(recipient_ids: list[UUID]) -> None:
     send_event(recipient_ids, {"type": "notificationsChanged"})

@@ -1,4 +1,3 @@
-import secrets
 from datetime import timedelta
 
 from django.core.mail import send_mail
@@ -13,6 +12,7 @@ from accounts.rate_limits import SIGN_IN_LIMIT
 from accounts.services.profile import update_profile
 from accounts.services.sessions import AuthSession, revoke_sessions, start_session
 from common.errors import ApiError
+from common.six_digit_codes import generate_code
 
 CODE_LIFETIME_MINUTES = 15
 MAX_CODE_ATTEMPTS = 5
@@ -33,7 +33,7 @@ class InvalidCodeError(ApiError):
 
 def send_code(user: User, purpose: EmailCode.Purpose) -> None:
     """E-mails a new code, which replaces the user's previous code for `purpose`."""
-    code = f"{secrets.randbelow(1_000_000):06d}"
+    code = generate_code()
     EmailCode.objects.update_or_create(
         user=user,
         purpose=purpose,

@@ -23,6 +23,13 @@ def uploaded_clip(user_client, clip, video_path, drop_messages, time_machine):
     return clip
 
 
+@pytest.fixture
+def clip_with_invalid_original(user_client, clip, tmp_path):
+    (tmp_path / "notes.mp4").write_text("5 x 5 at 100 kg")
+    upload_video(user_client, clip, tmp_path / "notes.mp4")
+    return clip
+
+
 def get_cloud_status(clip):
     clip.refresh_from_db()
     return clip.cloud_state, clip.cloud_failure_code
@@ -34,8 +41,11 @@ def abandon_attempt():
         pass
 
 
-def test_processing_stores_a_rendition_and_a_poster(backed_up_clip):
+def test_processing_marks_the_clip_as_backed_up(backed_up_clip):
     assert get_cloud_status(backed_up_clip) == ("backedUp", None)
+
+
+def test_processing_stores_a_rendition_and_a_poster(backed_up_clip):
     assert list_object_names() == ["original.mp4", "poster.jpg", "rendition.mp4"]
 
 
@@ -57,12 +67,11 @@ def test_redelivered_message_changes_nothing(backed_up_clip, run_task):
     assert backed_up_clip.revision == revision
 
 
-def test_invalid_original_fails_at_once_and_is_deleted(user_client, clip, tmp_path):
-    (tmp_path / "notes.mp4").write_text("5 x 5 at 100 kg")
+def test_invalid_original_fails_at_once(clip_with_invalid_original):
+    assert get_cloud_status(clip_with_invalid_original) == ("failed", "not_a_video")
 
-    upload_video(user_client, clip, tmp_path / "notes.mp4")
 
-    assert get_cloud_status(clip) == ("failed", "not_a_video")
+def test_invalid_original_is_deleted(clip_with_invalid_original):
     assert list_object_names() == []
 
 

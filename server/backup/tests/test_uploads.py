@@ -64,16 +64,21 @@ def test_clip_has_at_most_three_pending_uploads(user_client, clip):
     assert clip.pending_uploads.count() == 3
 
 
-def test_partial_object_is_rejected_and_deleted(user_client, clip, tmp_path):
+@pytest.fixture
+def partial_upload_response(user_client, clip, tmp_path):
     request_upload_url(user_client, clip, 1_000_000)
     (tmp_path / "partial").write_bytes(bytes(400_000))
     key = clip.pending_uploads.get().original_key
     get_object_store().upload_object(key, tmp_path / "partial", content_type="video/mp4")
+    return user_client.post(f"/clips/{clip.id}/uploaded")
 
-    response = user_client.post(f"/clips/{clip.id}/uploaded")
 
-    assert get_error(response) == (409, "upload_incomplete")
+def test_partial_object_is_rejected(user_client, clip, partial_upload_response):
+    assert get_error(partial_upload_response) == (409, "upload_incomplete")
     assert user_client.get(f"/clips/{clip.id}").json()["cloudState"] == "none"
+
+
+def test_partial_object_is_deleted(partial_upload_response):
     assert list_object_names() == []
 
 

@@ -7,6 +7,7 @@ from friendships import events
 from friendships.distance import compute_distance_m
 from friendships.locks import lock_friendships
 from friendships.models import BumpAttempt
+from friendships.rate_limits import BUMP_LIMIT
 from friendships.selectors import are_friends, find_pending_pairing, has_block_between
 from friendships.services.friendships import start_pairing
 from friendships.tasks import schedule_expiry
@@ -21,6 +22,7 @@ def submit_bump(
     user: User, *, tapped_at: datetime, lat: float, lng: float, accuracy_m: float | None
 ) -> None:
     """Pairs the tap with a waiting attempt, or stores it in place of the user's previous one."""
+    BUMP_LIMIT.record_attempt(str(user.id))
     with lock_friendships():
         if pairing := find_pending_pairing(user.id):
             events.send_match(pairing, user.id)

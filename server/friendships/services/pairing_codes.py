@@ -1,10 +1,10 @@
-import secrets
 from datetime import timedelta
 
 from django.utils import timezone
 
 from accounts.models import User
 from common.errors import ApiError
+from common.six_digit_codes import generate_code
 from friendships.locks import lock_friendships
 from friendships.models import Friendship, PairingCode
 from friendships.selectors import are_friends, find_pending_pairing, has_block_between
@@ -25,7 +25,7 @@ def create_pairing_code(user: User) -> PairingCode:
 
 def _generate_unused_code() -> str:
     while True:
-        code = f"{secrets.randbelow(1_000_000):06d}"
+        code = generate_code()
         if not PairingCode.objects.filter(code=code).exists():
             return code
 

@@ -1,6 +1,7 @@
 import time
 
 import pytest
+from rest_framework.exceptions import Throttled
 
 from accounts.tests.factories import UserFactory
 from common.validation import validate_input
@@ -164,3 +165,11 @@ def test_invalid_field_is_rejected(field, value):
 
     assert not serializer.is_valid()
     assert list(serializer.errors) == [field]
+
+
+def test_a_user_is_limited_to_60_bumps_a_minute(user, send_bump):
+    for _ in range(60):
+        send_bump(user)
+
+    with pytest.raises(Throttled):
+        send_bump(user)

@@ -14,7 +14,7 @@ pytestmark = pytest.mark.usefixtures("clock")
 @pytest.fixture(autouse=True)
 def fix_random_codes(monkeypatch):
     fake_secrets = Mock(randbelow=Mock(side_effect=[12345, 12345, 654321]))
-    monkeypatch.setattr("friendships.services.pairing_codes.secrets", fake_secrets)
+    monkeypatch.setattr("common.six_digit_codes.secrets", fake_secrets)
 
 
 @pytest.fixture

@@ -124,14 +124,19 @@ def test_removed_clip_cannot_be_shared_again(user_client, clip, create_reports, 
     assert (response.status_code, response.json()["code"]) == (409, "clip_removed")
 
 
-def test_removed_account_is_signed_out_and_purged(
-    user, user_client, create_reports, apply_decision
-):
+def test_removed_account_is_signed_out(user_client, create_reports, apply_decision):
     create_reports(1)
 
     apply_decision("remove_account")
 
     assert user_client.get("/account").status_code == 401
+
+
+def test_removed_account_is_purged(user, create_reports, apply_decision):
+    create_reports(1)
+
+    apply_decision("remove_account")
+
     assert not User.objects.filter(id=user.id).exists()
 
 

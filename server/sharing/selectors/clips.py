@@ -4,8 +4,8 @@ from django.contrib.postgres.expressions import ArraySubquery
 from django.db.models import F, OuterRef, QuerySet, Subquery
 from django.db.models.functions import Coalesce, JSONObject, Least
 
+from backup.errors import NotBackedUpError
 from backup.signing import SignedUrl, sign_download_url
-from common.errors import ApiError
 from library.models import Clip, ClipTag
 from library.selectors import get_owned_clip
 from sharing.models import Reaction
@@ -46,7 +46,7 @@ def get_play_url(user_id: UUID, clip_id: UUID) -> SignedUrl:
     if not own_keys:
         return sign_download_url(get_visible_clip(user_id, clip_id)["rendition_key"])
     if not own_keys[0]:
-        raise ApiError(409, "not_backed_up", "This clip isn't backed up yet.")
+        raise NotBackedUpError
     return sign_download_url(own_keys[0])
 
 

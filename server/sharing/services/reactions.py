@@ -5,10 +5,9 @@ from django.db.models import Q
 
 from accounts.models import User
 from library.models import ClipTag
-from notifications.events import send_event
 from notifications.models import Notification, ReactionKind
 from notifications.push import get_push_sender
-from notifications.services import delete_notifications
+from notifications.services import delete_notifications, send_notifications_changed
 from sharing.events import send_reactions_changed
 from sharing.models import Reaction
 from sharing.visibility import Row, lock_visible_clip
@@ -66,7 +65,7 @@ def _notify_owner(actor: User, clip: Row, kind: str) -> None:
     elif notification.reaction_kind != kind:
         notification.reaction_kind = kind
         notification.save(update_fields=["reaction_kind"])
-        send_event([notification.recipient_id], {"type": "notificationsChanged"})
+        send_notifications_changed([notification.recipient_id])
 
 
 def _send_push(notification: Notification) -> None:

@@ -1,7 +1,7 @@
 import pytest
 from rest_framework.exceptions import ValidationError
 
-from common.fields import SixDigitCodeField
+from common.six_digit_codes import SixDigitCodeField
 
 
 @pytest.mark.parametrize("text", ["012345", " 012 345\n", "012-345", "\uff10\uff11\uff12345"])

@@ -1,8 +1,13 @@
 import re
+import secrets
 import unicodedata
 from typing import Any
 
 from rest_framework import serializers
+
+
+def generate_code() -> str:
+    return f"{secrets.randbelow(1_000_000):06d}"
 
 
 class SixDigitCodeField(serializers.CharField):
