@@ -6,6 +6,7 @@ import { DATABASE_URL, REPOSITORY_ROOT, runManagementCommand, runStack } from '.
 import type { StackConfig } from './stack';
 
 const config: StackConfig = {
+  apiHost: process.env.DEV_API_HOST ?? 'localhost',
   apiPort: 8000,
   photoLibraryPort: 8082,
   databaseUrl: DATABASE_URL,

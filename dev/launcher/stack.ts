@@ -7,10 +7,12 @@ export const DATABASE_URL = process.env.DATABASE_URL ?? 'postgres://localhost/li
 export const REDIS_URL = process.env.REDIS_URL ?? 'redis://localhost:6379/0';
 
 const UV_RUN = 'uv run --directory server';
+const API = `${UV_RUN} uvicorn config.asgi:application --lifespan off --no-access-log`;
 const WORKER = `${UV_RUN} celery --quiet -A config worker --concurrency 2 --without-mingle`;
 
 /** Everything that must differ between two stacks that run on one machine. */
 export interface StackConfig {
+  apiHost: string;
   apiPort: number;
   photoLibraryPort: number;
   databaseUrl: string;
@@ -24,7 +26,7 @@ export interface StackProcess {
 }
 
 function buildEnvironment(config: StackConfig): NodeJS.ProcessEnv {
-  const apiUrl = `http://localhost:${config.apiPort}`;
+  const apiUrl = `http://${config.apiHost}:${config.apiPort}`;
   return {
     ...process.env,
     DJANGO_SETTINGS_MODULE: 'dev.settings',
@@ -51,7 +53,7 @@ export function runManagementCommand(config: StackConfig, command: string): void
 export async function runStack(config: StackConfig, extraProcesses: StackProcess[]): Promise<void> {
   const schedulePath = path.join(config.dataDirectory, 'celerybeat-schedule');
   const processes: StackProcess[] = [
-    { name: 'api', command: `${UV_RUN} uvicorn config.asgi:application --port ${config.apiPort}` },
+    { name: 'api', command: `${API} --host ${config.apiHost} --port ${config.apiPort}` },
     { name: 'worker', command: `${WORKER} -Q default -n default --beat -s "${schedulePath}"` },
     { name: 'media', command: `${WORKER} -Q media -n media` },
     { name: 'photos', command: 'tsx dev/photo-library-server/main.ts' },

@@ -10,6 +10,7 @@ const databaseUrl = new URL(DATABASE_URL);
 databaseUrl.pathname += `_e2e_${BASE_PORT}`;
 
 export const stackConfig: StackConfig = {
+  apiHost: 'localhost',
   apiPort: BASE_PORT,
   photoLibraryPort: BASE_PORT + 2,
   databaseUrl: databaseUrl.href,
