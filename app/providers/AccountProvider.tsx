@@ -7,8 +7,11 @@ import { ThemeProvider } from '@/components/ui/ThemeProvider';
 import { createQueryClient, refetchLibraryOnWrite } from '@/src/hooks/queryClient';
 import { createPersistOptions } from '@/src/hooks/queryPersistence';
 import { ServicesContext } from '@/src/hooks/useServices';
-import { startNetworkServices, type AccountServices } from '@/src/services/account/accountServices';
-import { startReminderService } from '@/src/services/reminderService';
+import {
+  startLocalServices,
+  startNetworkServices,
+  type AccountServices,
+} from '@/src/services/account/accountServices';
 
 interface AccountProviderProps {
   services: AccountServices;
@@ -26,7 +29,7 @@ export function AccountProvider({ services, children }: AccountProviderProps): R
   const hasValidTokens = useStore(services.authStore, ({ status }) => status === 'signedIn');
 
   useEffect(() => refetchLibraryOnWrite(queryClient, database), [queryClient, database]);
-  useEffect(() => startReminderService(services), [services]);
+  useEffect(() => startLocalServices(services), [services]);
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
   useEffect(() => focusManager.setFocused(isForeground), [isForeground]);
   useEffect(

@@ -27,3 +27,8 @@ export function isTransientError(error: unknown): boolean {
   if (error instanceof ApiError) return error.status >= 500 || [401, 429].includes(error.status);
   return error instanceof NetworkError;
 }
+
+/** Returns true if the server no longer lets this user see the requested clip or collection. */
+export function isAccessDenied(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 403;
+}

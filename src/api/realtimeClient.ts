@@ -2,6 +2,7 @@ import { clamp } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
 import { computeBackoffDelayMs } from '@/src/utils/backoff';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 
 import type { TokenProvider } from './client';
 import { isTransientError } from './errors';
@@ -15,7 +16,7 @@ import {
 
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
-export type ServerMessageType = ServerMessage['type'];
+type ServerMessageType = ServerMessage['type'];
 export type ServerMessageOf<Type extends ServerMessageType> = Extract<
   ServerMessage,
   { type: Type }
@@ -84,15 +85,12 @@ class ReconnectingClient implements RealtimeClient {
 
   start(): () => void {
     const { appStateStore, connectivityStore } = this.dependencies;
-    const unsubscribeFunctions = [
+    this.checkConnection();
+    return combineCleanups([
       appStateStore.subscribe(() => this.checkConnection()),
       connectivityStore.subscribe(() => this.checkConnection()),
-    ];
-    this.checkConnection();
-    return () => {
-      unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-      this.disconnect();
-    };
+      () => this.disconnect(),
+    ]);
   }
 
   private checkConnection(): void {

@@ -1,4 +1,4 @@
-import { postUnreadNotifications } from './postUnreadNotifications';
+import { postUnreadNotifications } from './notifications/postUnreadNotifications';
 import { reportUnexpectedError } from './reportUnexpectedError';
 import type { ServiceContainer } from './serviceContainer';
 

@@ -37,3 +37,11 @@ export interface BackupCounts {
   processingCount: number;
   failedCount: number;
 }
+
+export interface UploadProgress {
+  activeClipId: string | null;
+  /** The sent fraction of the active clip, from 0 to 1 in steps of 0.01. */
+  fraction: number;
+  /** The clips uploaded since the queue was last idle. */
+  uploadedCount: number;
+}

@@ -1,8 +1,13 @@
-import type { BackupState, Clip, LocalAvailability } from '@/src/types/library';
+import type { BackupState, Clip, CloudState, LocalAvailability } from '@/src/types/library';
 
 export type UnavailableReason = Exclude<LocalAvailability, 'available'>;
 
 export type CloudStatus = Exclude<BackupState, 'local'> | 'shared' | 'underReview';
+
+/** Whether the server has the complete original. */
+export function isUploaded(cloudState: CloudState): cloudState is 'processing' | 'backedUp' {
+  return cloudState === 'processing' || cloudState === 'backedUp';
+}
 
 /** Returns why the video cannot play, or null if this device or the cloud has it. */
 export function getUnavailableReason(

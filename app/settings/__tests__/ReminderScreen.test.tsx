@@ -4,7 +4,7 @@ import { renderScreen } from '@/app/__tests__/support/renderScreen';
 import { pressButton, pressControl } from '@/app/__tests__/support/userActions';
 import { ReminderScreen } from '@/app/settings/ReminderScreen';
 import { createTestAccountServices } from '@/src/services/__tests__/support/testServices';
-import { startReminderService } from '@/src/services/reminderService';
+import { startReminderService } from '@/src/services/notifications/reminderService';
 
 test('leads to the system settings when the permission is denied', async () => {
   const { services, device } = await createTestAccountServices({

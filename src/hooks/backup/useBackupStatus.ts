@@ -6,15 +6,14 @@ import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useProfile } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
-import type { UploadProgress } from '@/src/services/backup/uploadQueue';
-import type { BackupCounts } from '@/src/types/backup';
+import type { BackupCounts, UploadProgress } from '@/src/types/backup';
 
 import { useIsWaitingForWifi } from './useIsWaitingForWifi';
 
 type QueuePhase = 'uploading' | 'offline' | 'waitingForWifi' | 'retrying' | 'queued';
 type IdlePhase = 'processing' | 'failed' | 'off' | 'offOnThisDevice' | 'upToDate';
 
-export interface BackupStatus extends BackupCounts, UploadProgress {
+interface BackupStatus extends BackupCounts, UploadProgress {
   phase: QueuePhase | IdlePhase;
   /** What the queued clips are doing or waiting for. */
   queuePhase: QueuePhase;

@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 import { summarizeClips, type ClipCounts } from '@/src/db/repositories/selectionRepository';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { i18n } from '@/src/i18n';
-import { removeClips } from '@/src/services/clipRemoval';
+import { removeClips } from '@/src/services/library/clipRemoval';
 import { requestConfirmation } from '@/src/store/dialogStore';
 import { showToast } from '@/src/store/toastStore';
 

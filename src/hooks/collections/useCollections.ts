@@ -10,7 +10,7 @@ import {
 } from '@/src/db/repositories/collectionSummaryRepository';
 import { useLibraryMutation } from '@/src/hooks/useLibraryMutation';
 import { LIBRARY_QUERY_KEY, useLibraryQuery } from '@/src/hooks/useLibraryQuery';
-import { createOrderedCollection } from '@/src/services/collectionEditing';
+import { createOrderedCollection } from '@/src/services/library/collectionEditing';
 import type { CollectionChanges, NewCollection } from '@/src/types/library';
 import { applyMembershipChanges } from '@/src/utils/collectionOrder';
 

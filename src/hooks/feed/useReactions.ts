@@ -1,8 +1,8 @@
 import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
 
+import { isAccessDenied } from '@/src/api/errors';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { removeCachedContent, setCachedReaction } from '@/src/services/social/contentCache';
-import { isAccessDenied } from '@/src/services/social/isAccessDenied';
 import { applyReaction, sendReaction, type ReactionChange } from '@/src/services/social/reactions';
 import type { ReactionKind, SharedClip } from '@/src/services/social/types';
 

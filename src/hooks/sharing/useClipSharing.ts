@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useAccountServices } from '@/src/hooks/useServices';
-import { requestReactionNotifications } from '@/src/services/sharing/requestReactionNotifications';
+import { requestReactionNotifications } from '@/src/services/notifications/requestReactionNotifications';
 import { shareClip, unshareClip } from '@/src/services/sharing/shareCommands';
 import { getSharingRestriction } from '@/src/services/sharing/sharingRules';
 import { requestConfirmation } from '@/src/store/dialogStore';

@@ -5,7 +5,7 @@ import { findClipsByIds } from '@/src/db/repositories/clipRepository';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import { useAccountServices } from '@/src/hooks/useServices';
-import { requestReactionNotifications } from '@/src/services/sharing/requestReactionNotifications';
+import { requestReactionNotifications } from '@/src/services/notifications/requestReactionNotifications';
 import { shareCollection, unshareCollection } from '@/src/services/sharing/shareCommands';
 import { isSharePending, listShareableClipIds } from '@/src/services/sharing/sharingRules';
 import { requestConfirmation } from '@/src/store/dialogStore';

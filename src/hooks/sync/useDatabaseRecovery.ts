@@ -1,5 +1,3 @@
-import { useEffect } from 'react';
-
 import {
   findRecoveryNotice,
   type RecoveryNotice,
@@ -7,8 +5,6 @@ import {
 } from '@/src/db/repositories/recoveryRepository';
 import { useLibraryMutation } from '@/src/hooks/useLibraryMutation';
 import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
-import { useAccountServices } from '@/src/hooks/useServices';
-import { startDatabaseSnapshots } from '@/src/services/databaseSnapshots';
 
 interface DatabaseRecovery {
   /** Set from a recovery, which can also happen in the background, until the user has seen it. */
@@ -16,11 +12,7 @@ interface DatabaseRecovery {
   dismissNotice(): void;
 }
 
-/** Keeps the database's snapshot current while mounted. */
 export function useDatabaseRecovery(): DatabaseRecovery {
-  const services = useAccountServices();
-  useEffect(() => startDatabaseSnapshots(services), [services]);
-
   const { data: notice = null } = useLibraryQuery(['recoveryNotice'], findRecoveryNotice);
   const dismissal = useLibraryMutation((transaction) =>
     setRecoveryNoticePending(transaction, false),

@@ -26,6 +26,7 @@ export async function eraseAccountData({
   await storage.eraseItems();
   await deleteAccountDatabase(userId);
   await device.fileStorage.deleteDirectory(getAccountDirectory(userId));
+  await device.fileStorage.clearMediaCaches();
   await AsyncStorage.removeItem(PENDING_ERASURE_KEY);
 }
 

@@ -5,12 +5,15 @@ import { openAccountDatabase } from '@/src/db/accountDatabase';
 import type { RecoverableDatabase } from '@/src/db/recovery';
 import type { AppServices } from '@/src/services/appServices';
 import { createTokenProvider } from '@/src/services/auth/tokenProvider';
-import { PosterService } from '@/src/services/backup/posterService';
-import { UploadQueue } from '@/src/services/backup/uploadQueue';
+import { createPosterService, type PosterService } from '@/src/services/backup/posterService';
+import { createUploadQueue, type UploadQueue } from '@/src/services/backup/uploadQueue';
 import { createImportService, type ImportService } from '@/src/services/import/importService';
+import { startDatabaseSnapshots } from '@/src/services/library/databaseSnapshots';
+import { startReminderService } from '@/src/services/notifications/reminderService';
 import { createSyncService, type SyncService } from '@/src/services/sync/syncService';
 import { loadPreferencesStore, type PreferencesStore } from '@/src/store/preferencesStore';
 import { loadProfileStore, type ProfileStore } from '@/src/store/profileStore';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 
 import { createAccountStorage, type AccountStorage } from './accountStorage';
 import { configureCrashReporting } from './crashReporting';
@@ -58,15 +61,19 @@ export async function createAccountServices(
     profile,
     realtime,
     sync,
-    uploadQueue: new UploadQueue({ ...core, sync }),
-    posters: new PosterService(core),
+    uploadQueue: createUploadQueue({ ...core, sync }),
+    posters: createPosterService(core),
     videoImport: createImportService(core),
   };
+}
+
+/** Starts the services that need no valid tokens, and returns the function that stops them. */
+export function startLocalServices(services: AccountServices): () => void {
+  return combineCleanups([startReminderService(services), startDatabaseSnapshots(services)]);
 }
 
 /** Starts the services that talk to the server, and returns the function that stops them. */
 export function startNetworkServices(services: AccountServices): () => void {
   const { sync, realtime, uploadQueue, posters } = services;
-  const stopFunctions = [sync, realtime, uploadQueue, posters].map((service) => service.start());
-  return () => stopFunctions.forEach((stop) => stop());
+  return combineCleanups([sync, realtime, uploadQueue, posters].map((service) => service.start()));
 }

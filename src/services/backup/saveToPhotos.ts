@@ -6,7 +6,7 @@ import { setThumbnailStale } from '@/src/db/repositories/localVideoRepository';
 import type { DeviceAdapters } from '@/src/device/adapters';
 import { StorageFullError } from '@/src/device/errors';
 import { getTemporaryPath } from '@/src/device/storagePaths';
-import { deleteOrphanedFiles } from '@/src/services/clipRemoval';
+import { deleteOrphanedFiles } from '@/src/services/library/deleteOrphanedFiles';
 import type { Clip } from '@/src/types/library';
 
 interface SaveDependencies {

@@ -5,16 +5,13 @@ import type { StagedVideo, UploadRequest } from '@/src/device/fileTransfer';
 import { getLocalVideo } from '@/src/device/localVideo';
 import type { UploadJob } from '@/src/types/backup';
 import type { CloudState } from '@/src/types/library';
+import { isUploaded } from '@/src/utils/clipStatus';
 
 import { transferVideo } from './transferVideo';
 import type { UploadDependencies } from './uploadDependencies';
 import { TransferError } from './uploadErrors';
 
 type TransferOptions = Omit<UploadRequest, 'url' | 'headers'>;
-
-function isUploaded(cloudState: CloudState): boolean {
-  return cloudState === 'processing' || cloudState === 'backedUp';
-}
 
 /** An earlier transfer may have finished after the app was killed, or lost only its confirmation. */
 async function confirmEarlierUpload(api: ApiClient, id: string): Promise<CloudState> {

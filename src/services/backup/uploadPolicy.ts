@@ -1,6 +1,7 @@
 import type { UploadRequest } from '@/src/device/fileTransfer';
 import { isBackupActive } from '@/src/services/sync/isBackupActive';
 import type { UploadJob, UploadJobFilter } from '@/src/types/backup';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 
 import type { UploadDependencies } from './uploadDependencies';
 
@@ -38,13 +39,13 @@ export function subscribeToUploadConditions(
   dependencies: UploadDependencies,
   listener: () => void,
 ): () => void {
-  const unsubscribeFunctions = [
+  const sources = [
     dependencies.database,
     dependencies.appStateStore,
     dependencies.authStore,
     dependencies.connectivityStore,
     dependencies.preferencesStore,
     dependencies.profileStore,
-  ].map((source) => source.subscribe(listener));
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ];
+  return combineCleanups(sources.map((source) => source.subscribe(listener)));
 }

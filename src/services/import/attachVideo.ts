@@ -3,10 +3,10 @@ import { compact, difference } from 'es-toolkit';
 import type { Transaction } from '@/src/db/connection';
 import type { LocalVideo } from '@/src/device/localVideo';
 import { getVideoCopyPath } from '@/src/device/storagePaths';
-import { deleteOrphanedFiles } from '@/src/services/clipRemoval';
 import { createClipThumbnail } from '@/src/services/import/clipThumbnails';
 import type { ImportCandidate } from '@/src/services/import/importCandidate';
 import type { ImportDependencies } from '@/src/services/import/importDependencies';
+import { deleteOrphanedFiles } from '@/src/services/library/deleteOrphanedFiles';
 import type { ClipLocalFields, NewClip } from '@/src/types/library';
 
 async function storeVideo(

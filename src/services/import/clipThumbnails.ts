@@ -8,8 +8,8 @@ import {
 import { StorageFullError, VideoUnavailableError } from '@/src/device/errors';
 import { getLocalVideo, type LocalVideo } from '@/src/device/localVideo';
 import { getThumbnailPath } from '@/src/device/storagePaths';
-import { deleteOrphanedFiles } from '@/src/services/clipRemoval';
 import type { ImportDependencies } from '@/src/services/import/importDependencies';
+import { deleteOrphanedFiles } from '@/src/services/library/deleteOrphanedFiles';
 
 type ThumbnailClip = Pick<ClipVideoLink, 'id' | 'durationSec'> &
   Partial<Pick<ClipVideoLink, 'trimStartSec' | 'trimEndSec'>>;

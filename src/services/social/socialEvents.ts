@@ -2,6 +2,7 @@ import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { RealtimeClient } from '@/src/api/realtimeClient';
 import { coalesceCalls } from '@/src/utils/coalesceCalls';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 
 import { removeCachedContent, removeCachedPeer, restartQueries } from './contentCache';
 import { socialKeys } from './queryKeys';
@@ -16,7 +17,7 @@ export function subscribeToSocialEvents(
     coalesceCalls(() => restartQueries(queryClient, queryKey));
   const refetchAll = createRefetch(socialKeys.all);
 
-  const unsubscribeFunctions = [
+  return combineCleanups([
     realtime.subscribe('ready', refetchAll),
     realtime.subscribe('paired', refetchAll),
     realtime.subscribe('notificationsChanged', createRefetch(socialKeys.notifications)),
@@ -28,6 +29,5 @@ export function subscribeToSocialEvents(
       if (clipIds.length === 0 && collectionIds.length === 0) void refetchAll();
       else removeCachedContent(queryClient, { clipIds, collectionIds });
     }),
-  ];
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -14,7 +14,7 @@ import {
   getSyncState,
   saveSyncState,
 } from '@/src/db/repositories/sync/syncStateRepository';
-import { deleteOrphanedFiles } from '@/src/services/clipRemoval';
+import { deleteOrphanedFiles } from '@/src/services/library/deleteOrphanedFiles';
 
 import type { SyncContext } from './syncContext';
 

@@ -8,7 +8,7 @@ import {
 } from '@/src/db/repositories/outboxRepository';
 import { mergeClips, mergeTags } from '@/src/db/repositories/sync/mergeRepository';
 import { applyTombstones } from '@/src/db/repositories/sync/pulledPageRepository';
-import { deleteOrphanedFiles } from '@/src/services/clipRemoval';
+import { deleteOrphanedFiles } from '@/src/services/library/deleteOrphanedFiles';
 import type { OutboxEntry } from '@/src/types/outbox';
 
 import { pullChanges } from './pullChanges';

@@ -2,7 +2,7 @@ import type { ApiClient } from '@/src/api/client';
 import type { ApiError } from '@/src/api/errors';
 import type { Database } from '@/src/db/connection';
 import type { ProfileService } from '@/src/services/account/profileService';
-import type { FileCleanupDevice } from '@/src/services/clipRemoval';
+import type { FileCleanupDevice } from '@/src/services/library/deleteOrphanedFiles';
 import type { EntityReference } from '@/src/types/outbox';
 
 export interface SyncEngineDependencies {

@@ -7,8 +7,8 @@ import type { AppStateStore } from '@/src/store/appStateStore';
 import type { ConnectivityStore } from '@/src/store/connectivityStore';
 import type { PreferencesStore } from '@/src/store/preferencesStore';
 import type { ProfileStore } from '@/src/store/profileStore';
-
-import { createSyncScheduler } from './syncScheduler';
+import { combineCleanups } from '@/src/utils/combineCleanups';
+import { createTaskScheduler } from '@/src/utils/taskScheduler';
 
 /** Bounds the delay that a lost `sync` event or an unavailable WebSocket can cause. */
 const POLL_INTERVAL_MS = 60_000;
@@ -55,9 +55,9 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
   }
 
   const reportError = (error: unknown): void => reportUnexpectedError(sources.crashReporter, error);
-  const { requestRun, stop } = createSyncScheduler(syncStaleData, reportError);
+  const { requestRun, stop } = createTaskScheduler(syncStaleData, reportError);
   // A separate scheduler, so that a long push stops as soon as another device turns backup off.
-  const profileScheduler = createSyncScheduler(actions.syncProfile, reportError);
+  const profileScheduler = createTaskScheduler(actions.syncProfile, reportError);
 
   function requestRefresh(): void {
     requestedRefreshCount += 1;
@@ -69,7 +69,8 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
   }
 
   const pollTimer = setInterval(requestRefreshInForeground, POLL_INTERVAL_MS);
-  const unsubscribeFunctions = [
+  requestRefresh();
+  return combineCleanups([
     appStateStore.subscribe(requestRefreshInForeground),
     connectivityStore.subscribe(requestRefresh),
     realtime.subscribe('ready', requestRefresh),
@@ -83,13 +84,8 @@ export function startSyncTriggers(sources: SyncTriggerSources, actions: SyncActi
       if (state.profile.backupEnabled !== previousState.profile.backupEnabled) requestRun();
     }),
     sources.preferencesStore.subscribe(requestRun),
-  ];
-  requestRefresh();
-
-  return () => {
-    clearInterval(pollTimer);
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-    stop();
-    profileScheduler.stop();
-  };
+    () => clearInterval(pollTimer),
+    stop,
+    profileScheduler.stop,
+  ]);
 }

@@ -6,9 +6,11 @@ import { findClipsByIds, updateClips } from '@/src/db/repositories/clipRepositor
 import { mapClipFieldsToColumns } from '@/src/db/repositories/clipRows';
 import { type ColumnValues, insertRows, JSON_LIST } from '@/src/db/repositories/sqlHelpers';
 import { applyPendingEdits } from '@/src/db/repositories/sync/pendingEdits';
+import { deleteJobs } from '@/src/db/repositories/uploadJobRepository';
 import type { BackupState, Clip, ClipLocalFields, CloudState } from '@/src/types/library';
 import type { OutboxEntry } from '@/src/types/outbox';
 import { getEditedDetails } from '@/src/utils/clipChanges';
+import { isUploaded } from '@/src/utils/clipStatus';
 
 type ServerClip = Schemas['Clip'];
 
@@ -73,18 +75,6 @@ async function replaceServerTags(transaction: Transaction, clips: ServerClip[]):
   );
 }
 
-async function deleteRedundantUploadJobs(
-  transaction: Transaction,
-  clips: ServerClip[],
-): Promise<void> {
-  const uploadedIds = clips
-    .filter(({ cloudState }) => cloudState === 'processing' || cloudState === 'backedUp')
-    .map((clip) => clip.id);
-  await transaction.run(`DELETE FROM upload_jobs WHERE clip_id IN ${JSON_LIST}`, [
-    JSON.stringify(uploadedIds),
-  ]);
-}
-
 /**
  * After a new epoch, another device can recreate a clip that this one holds as local-only. No outbox
  * tells which copy is newer, so the local one adds its tags and the details that the server lacks.
@@ -120,7 +110,8 @@ export async function savePulledClips(
   const rows = clips.map((clip) => mapServerClipToColumns(clip, localClipsById.get(clip.id)));
   await insertRows(transaction, 'clips', rows, { isUpsert: true });
   await replaceServerTags(transaction, clips);
-  await deleteRedundantUploadJobs(transaction, clips);
+  const uploadedIds = clips.filter((clip) => isUploaded(clip.cloudState)).map((clip) => clip.id);
+  await deleteJobs(transaction, uploadedIds);
 
   for (const clip of clips) {
     const localClip = localClipsById.get(clip.id);

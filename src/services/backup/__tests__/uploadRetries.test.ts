@@ -1,4 +1,5 @@
-import { markJobStarted, reconcileUploadJobs } from '@/src/db/repositories/uploadJobRepository';
+import { markJobStarted } from '@/src/db/repositories/uploadJobRepository';
+import { reconcileUploadJobs } from '@/src/db/repositories/uploadQueueRepository';
 
 import { advanceSeconds, createBackupFixture } from './support/backupFixture';
 import { createErrorReply } from './support/FakeBackupServer';

@@ -7,6 +7,7 @@ import type { AppStateStore } from '@/src/store/appStateStore';
 import type { AuthStore } from '@/src/store/authStore';
 import type { ProfileStore } from '@/src/store/profileStore';
 import { coalesceCalls } from '@/src/utils/coalesceCalls';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 import { parseReminderTime } from '@/src/utils/reminderTime';
 
 interface ReminderDependencies {
@@ -56,12 +57,11 @@ export function startReminderService(dependencies: ReminderDependencies): () => 
     updateSchedule().catch((error: unknown) => device.crashReporter.reportError(error));
   }
 
-  const unsubscribeFunctions = [
+  handleChange();
+  return combineCleanups([
     authStore.subscribe(handleChange),
     profileStore.subscribe(handleChange),
     // The permission changes only in a system prompt or in the system settings.
     appStateStore.subscribe(handleChange),
-  ];
-  handleChange();
-  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  ]);
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand';
 
 import { insertTestClip } from '@/src/db/__tests__/support/clipFactory';
 import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
-import { startDatabaseSnapshots } from '@/src/services/databaseSnapshots';
+import { startDatabaseSnapshots } from '@/src/services/library/databaseSnapshots';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

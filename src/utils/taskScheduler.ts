@@ -3,7 +3,7 @@ import { computeBackoffDelayMs } from '@/src/utils/backoff';
 const MIN_INTERVAL_MS = 300;
 const MAX_RETRY_DELAY_MS = 60_000;
 
-export interface SyncScheduler {
+export interface TaskScheduler {
   requestRun(): void;
   stop(): void;
 }
@@ -12,10 +12,10 @@ export interface SyncScheduler {
  * Runs `task` on request, never concurrently. Requests during a run, or in the short interval after
  * it, cause one more run. A failed run is retried with backoff, or sooner on request.
  */
-export function createSyncScheduler(
+export function createTaskScheduler(
   task: () => Promise<void>,
   onError: (error: unknown) => void,
-): SyncScheduler {
+): TaskScheduler {
   let state: 'idle' | 'busy' | 'stopped' = 'idle';
   let isRunRequested = false;
   let failureCount = 0;

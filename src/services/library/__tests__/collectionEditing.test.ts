@@ -1,8 +1,14 @@
 import { insertTestClips } from '@/src/db/__tests__/support/clipFactory';
 import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
 import { updateCollection } from '@/src/db/repositories/collectionRepository';
-import { findCollectionDetail, listCollectionSummaries } from '@/src/db/repositories/collectionSummaryRepository';
-import { addClipsToCollection, createOrderedCollection } from '@/src/services/collectionEditing';
+import {
+  findCollectionDetail,
+  listCollectionSummaries,
+} from '@/src/db/repositories/collectionSummaryRepository';
+import {
+  addClipsToCollection,
+  createOrderedCollection,
+} from '@/src/services/library/collectionEditing';
 
 let database;
 
@@ -27,7 +33,9 @@ function createCollection(kind, clipIds) {
 
 async function addClips(clipIds) {
   const collection = await readCollection();
-  await database.runTransaction((transaction) => addClipsToCollection(transaction, collection, clipIds));
+  await database.runTransaction((transaction) =>
+    addClipsToCollection(transaction, collection, clipIds),
+  );
 }
 
 test.each([
@@ -46,7 +54,9 @@ test('a clip added to a transformation is inserted by date', async () => {
 
 test('a clip added to a reordered transformation is appended', async () => {
   await createCollection('transformation', ['march', 'may']);
-  await database.runTransaction((transaction) => updateCollection(transaction, 'collection', { clipOrder: ['may', 'march'] }));
+  await database.runTransaction((transaction) =>
+    updateCollection(transaction, 'collection', { clipOrder: ['may', 'march'] }),
+  );
   await addClips(['april']);
   expect((await readCollection()).clipIds).toEqual(['may', 'march', 'april']);
 });

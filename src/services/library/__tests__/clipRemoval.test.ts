@@ -1,7 +1,7 @@
 import { insertTestClips } from '@/src/db/__tests__/support/clipFactory';
 import { createTestDatabase } from '@/src/db/__tests__/support/testDatabase';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
-import { removeClips } from '@/src/services/clipRemoval';
+import { removeClips } from '@/src/services/library/clipRemoval';
 
 async function createDependencies() {
   const database = await createTestDatabase();

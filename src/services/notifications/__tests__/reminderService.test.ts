@@ -1,9 +1,8 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import type { PermissionStatus } from '@/src/device/permission';
-import { startReminderService } from '@/src/services/reminderService';
-
-import { createTestAccountServices } from './support/testServices';
+import { createTestAccountServices } from '@/src/services/__tests__/support/testServices';
+import { startReminderService } from '@/src/services/notifications/reminderService';
 
 async function startWithReminder(notificationPermission: PermissionStatus = 'granted') {
   const { services, device } = await createTestAccountServices({
