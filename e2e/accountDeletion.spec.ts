@@ -3,7 +3,7 @@ import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
 import { openTab } from './support/navigation';
 
-test('deleting the account signs out, and its e-mail starts an empty account', async ({
+test('acceptance 12: deleting the account signs out, and its e-mail starts an empty account', async ({
   phone,
   user,
 }) => {

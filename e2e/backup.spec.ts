@@ -21,7 +21,7 @@ function waitForRendition(phone: Page) {
   return phone.waitForResponse(/\/rendition\.mp4\?/);
 }
 
-test('acceptance check 10: a cloud-only clip is not available offline', async ({
+test('acceptance 10: a cloud-only clip is not available offline', async ({
   phone,
   openPhone,
   user,
@@ -39,7 +39,7 @@ test('acceptance check 10: a cloud-only clip is not available offline', async ({
   await expectPlaying(newPhone);
 });
 
-test('acceptance check 11: a backup fails after 3 retries, and the retry button works', async ({
+test('acceptance 11: a backup fails after 3 retries, and the retry button works', async ({
   phone,
 }) => {
   let attemptCount = 0;

@@ -17,7 +17,7 @@ function getTiles(phone: Page, name: RegExp) {
   return locateClipTiles(phone).and(phone.getByRole('button', { name }));
 }
 
-test('acceptance check 1: videos from two dates form two sessions', async ({ phone }) => {
+test('acceptance 1: videos from two dates form two sessions', async ({ phone }) => {
   await importVideos(phone, THREE_VIDEOS);
 
   await expect(phone.getByRole('heading', { name: /2025/ })).toHaveCount(2);
@@ -25,7 +25,7 @@ test('acceptance check 1: videos from two dates form two sessions', async ({ pho
   await expect(getTiles(phone, /12 Mar 2025/)).toHaveCount(1);
 });
 
-test('acceptance check 2: importing a video again adds no clip', async ({ phone }) => {
+test('acceptance 2: importing a video again adds no clip', async ({ phone }) => {
   const assetIds = await importVideos(phone, THREE_VIDEOS);
 
   await pickVideos(phone, assetIds.slice(0, 1));
