@@ -1,5 +1,3 @@
-import '@/src/i18n';
-
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { Suspense, type ReactElement } from 'react';
@@ -9,12 +7,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AuthSwitch } from '@/app/providers/AuthSwitch';
 import { ErrorScreen } from '@/components/app/ErrorScreen';
 import { useAppFonts } from '@/components/ui/useAppFonts';
 import type { ServiceContainer } from '@/src/services/serviceContainer';
 import { themes } from '@/src/theme';
 
-import { AuthSwitch } from './providers/AuthSwitch';
+import '@/src/i18n';
 
 void SplashScreen.preventAutoHideAsync();
 

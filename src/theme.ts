@@ -43,7 +43,7 @@ const darkColors = {
   scrim: applyOpacity(BLACK, 0.75),
   videoBackground: BLACK,
   videoScrim: applyOpacity(BLACK, 0.6),
-  videoControl: applyOpacity(BLACK, 0.45),
+  videoControl: applyOpacity(BLACK, 0.55),
   videoHighlight: applyOpacity(WHITE, 0.16),
   videoTrack: applyOpacity(WHITE, 0.3),
   onVideo: WHITE,
@@ -107,8 +107,8 @@ export const avatarToneNames = ['accent', 'violet', 'teal', 'lime', 'rose', 'ora
 
 /** Top-to-bottom `LinearGradient` colors that keep white text legible over bright video. */
 export const gradients = {
-  videoTop: [applyOpacity(BLACK, 0.68), applyOpacity(BLACK, 0.52), applyOpacity(BLACK, 0)],
-  videoBottom: [applyOpacity(BLACK, 0), applyOpacity(BLACK, 0.6), applyOpacity(BLACK, 0.88)],
+  videoTop: [applyOpacity(BLACK, 0.68), applyOpacity(BLACK, 0.58), applyOpacity(BLACK, 0)],
+  videoBottom: [applyOpacity(BLACK, 0), applyOpacity(BLACK, 0.62), applyOpacity(BLACK, 0.92)],
 } as const;
 
 /** Values for the `boxShadow` style. */

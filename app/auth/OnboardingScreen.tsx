@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DisplayNameField } from '@/components/auth/DisplayNameField';
-import { FormHeading } from '@/components/auth/FormHeading';
 import { OnboardingHeader } from '@/components/auth/OnboardingHeader';
 import { PhotoAccessStep } from '@/components/auth/PhotoAccessStep';
 import { SwitchAccountPrompt } from '@/components/auth/SwitchAccountPrompt';
 import { TrainingFields } from '@/components/auth/TrainingFields';
+import { FormHeading } from '@/components/forms/FormHeading';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { useProfileForm } from '@/src/hooks/auth/useProfileForm';

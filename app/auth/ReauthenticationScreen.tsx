@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormHeading } from '@/components/auth/FormHeading';
 import { PasswordField } from '@/components/auth/PasswordField';
-import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { SignInHeader } from '@/components/auth/SignInHeader';
 import { FormScreen } from '@/components/ui/FormScreen';
+import { spacing } from '@/src/theme';
 import type { RootScreenProps } from '@/src/types/navigation';
 
 export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactElement {
@@ -18,5 +19,5 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactEl
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center' },
+  content: { paddingTop: spacing.xl },
 });

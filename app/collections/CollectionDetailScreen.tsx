@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { CollectionClipList } from '@/components/collections/CollectionClipList';
 import { CollectionNameSheet } from '@/components/collections/CollectionNameSheet';
 import { RenameDeleteMenu } from '@/components/forms/RenameDeleteMenu';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { CardSkeletons } from '@/components/ui/CardSkeletons';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import {
   useCollection,
   useDeleteCollection,
@@ -26,7 +27,24 @@ export function CollectionDetailScreen({
   const updateCollection = useUpdateCollection(collectionId);
   const deleteCollection = useDeleteCollection();
 
-  const menu = collection && (
+  if (!collection) {
+    return (
+      <ScrollScreen header={<NavigationHeader onBack={navigation.goBack} />}>
+        {isPending && <CardSkeletons heights={[80, 56, 66, 220]} />}
+        {isLoadingError && <ErrorState onRetry={refetch} />}
+        {collection === null && (
+          <NotFoundState
+            icon="albums"
+            title={t('deleted')}
+            message={t('deleteMessage')}
+            onGoBack={navigation.goBack}
+          />
+        )}
+      </ScrollScreen>
+    );
+  }
+
+  const menu = (
     <RenameDeleteMenu
       name={collection.name}
       deleteMessage={t(collection.shared ? 'deleteSharedMessage' : 'deleteMessage')}
@@ -45,17 +63,7 @@ export function CollectionDetailScreen({
 
   return (
     <Screen header={<NavigationHeader onBack={navigation.goBack} trailing={menu} />}>
-      {isPending && <ListSkeleton />}
-      {isLoadingError && <ErrorState onRetry={refetch} />}
-      {collection === null && (
-        <EmptyState
-          icon="albums"
-          tone="neutral"
-          title={t('deleted')}
-          message={t('deleteMessage')}
-        />
-      )}
-      {collection && <CollectionClipList collection={collection} />}
+      <CollectionClipList collection={collection} />
     </Screen>
   );
 }

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NotificationRow } from '@/components/activity/NotificationRow';
-import { ConnectionBanner } from '@/components/feed/ConnectionBanner';
-import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { useRefreshControl } from '@/components/feed/useRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { FriendFeed } from '@/components/feed/FriendFeed';
-import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
 import { FriendMenu } from '@/components/moderation/FriendMenu';
-import { Button } from '@/components/ui/Button';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useFriendships } from '@/src/hooks/feed/useFriendships';
@@ -41,14 +40,13 @@ export function FriendDetailScreen({
   return (
     <ScrollScreen header={header}>
       {friendships.data ? (
-        <EmptyState
+        <NotFoundState
           icon="person-remove"
-          tone="neutral"
+
           title={t('friend.notFound.title')}
           message={t('friend.notFound.message')}
-        >
-          <Button label={t('goBack')} variant="secondary" onPress={goBack} />
-        </EmptyState>
+          onGoBack={goBack}
+        />
       ) : (
         <QueryPlaceholder query={friendships} skeleton={<ListSkeleton />} />
       )}

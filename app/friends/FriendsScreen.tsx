@@ -3,8 +3,8 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ConnectionBanner } from '@/components/feed/ConnectionBanner';
-import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { FriendList } from '@/components/friends/FriendList';
 import { Button } from '@/components/ui/Button';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';

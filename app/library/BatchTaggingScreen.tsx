@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { BatchTaggingForm } from '@/components/tags/BatchTaggingForm';
 import { Button } from '@/components/ui/Button';
+import { CardSkeletons } from '@/components/ui/CardSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { useTags } from '@/src/hooks/tags/useTags';
 import { useClip } from '@/src/hooks/useClip';
 import { showToast } from '@/src/store/toastStore';
-import { radii } from '@/src/theme';
 import type { RootScreenProps } from '@/src/types/navigation';
 import type { ClipFormInput } from '@/src/utils/clipForm';
 
@@ -23,6 +23,9 @@ export function BatchTaggingScreen({
   const [clipIndex, setClipIndex] = useState(0);
   const [savedInputs, setSavedInputs] = useState<ClipFormInput[]>([]);
   const { data: clip, isPending, isError, refetch } = useClip(clipIds[clipIndex] ?? null);
+  // Observing these queries keeps them cached, so that the next form shows without a skeleton.
+  useClip(clipIds[clipIndex + 1] ?? null);
+  useTags();
 
   function showNextClip(inputs: ClipFormInput[]): void {
     if (clipIndex + 1 < clipIds.length) {
@@ -52,7 +55,7 @@ export function BatchTaggingScreen({
   }
   return (
     <ScrollScreen header={<NavigationHeader onClose={navigation.goBack} />}>
-      {isPending && <Skeleton height="55%" radius={radii.lg} />}
+      {isPending && <CardSkeletons heights={[380, 80, 84]} />}
       {isError && <ErrorState onRetry={refetch} />}
       {clip === null && (
         <EmptyState icon="film" title={t('batch.clipRemoved')}>

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExerciseOverview } from '@/components/progress/ExerciseOverview';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { CardSkeletons } from '@/components/ui/CardSkeletons';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
+import { NotFoundState } from '@/components/ui/NotFoundState';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useExerciseProgress } from '@/src/hooks/progress/useExercises';
-import { radii } from '@/src/theme';
 import type { RootScreenProps } from '@/src/types/navigation';
 
 export function ExerciseDetailScreen({
@@ -24,15 +23,15 @@ export function ExerciseDetailScreen({
   } = useExerciseProgress(route.params.tagId);
   return (
     <ScrollScreen header={<NavigationHeader title={progress?.name} onBack={navigation.goBack} />}>
-      {isPending && (
-        <>
-          <Skeleton height={280} radius={radii.lg} />
-          <Skeleton height={170} radius={radii.lg} />
-        </>
-      )}
+      {isPending && <CardSkeletons heights={[280, 170]} />}
       {isLoadingError && <ErrorState onRetry={refetch} />}
       {progress === null && (
-        <EmptyState icon="barbell" title={t('noClips')} message={t('list.emptyMessage')} />
+        <NotFoundState
+          icon="barbell"
+          title={t('noClips')}
+          message={t('list.emptyMessage')}
+          onGoBack={navigation.goBack}
+        />
       )}
       {progress && <ExerciseOverview progress={progress} />}
     </ScrollScreen>

@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { OnboardingScreen } from '@/app/auth/OnboardingScreen';
 import { PasswordResetScreen } from '@/app/auth/PasswordResetScreen';
@@ -13,6 +14,8 @@ import { PairingScreen } from '@/app/friends/PairingScreen';
 import { BatchTaggingScreen } from '@/app/library/BatchTaggingScreen';
 import { ExerciseDetailScreen } from '@/app/library/ExerciseDetailScreen';
 import { PhotoLibraryScreen } from '@/app/library/PhotoLibraryScreen';
+import { RootStack } from '@/app/navigation/RootStack';
+import { TabNavigator } from '@/app/navigation/TabNavigator';
 import { ComparisonScreen } from '@/app/player/ComparisonScreen';
 import { PlayerScreen } from '@/app/player/PlayerScreen';
 import { SharedPlayerScreen } from '@/app/player/SharedPlayerScreen';
@@ -27,18 +30,16 @@ import { ProfileScreen } from '@/app/settings/ProfileScreen';
 import { ReminderScreen } from '@/app/settings/ReminderScreen';
 import { useProfile } from '@/src/hooks/useProfile';
 
-import { RootStack } from './RootStack';
-import { TabNavigator } from './TabNavigator';
-
 // These are not native modals, which on iOS would cover the sheets, dialogs and toasts.
 const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  animation: 'slide_from_bottom',
   animationDuration: 250,
   gestureEnabled: false,
 };
 
 export function AccountNavigator(): ReactElement {
   const isOnboarded = useProfile().displayName !== '';
+  // The system reduces the motion of its own transitions only.
+  const animation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   return (
     <RootStack.Navigator screenOptions={{ headerShown: false }}>
       {isOnboarded ? (
@@ -58,7 +59,7 @@ export function AccountNavigator(): ReactElement {
           <RootStack.Screen name="EmailVerification" component={EmailVerificationScreen} />
           <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <RootStack.Screen name="PasswordReset" component={PasswordResetScreen} />
-          <RootStack.Group screenOptions={FULL_SCREEN_OPTIONS}>
+          <RootStack.Group screenOptions={{ ...FULL_SCREEN_OPTIONS, animation }}>
             <RootStack.Screen name="Player" component={PlayerScreen} />
             <RootStack.Screen name="SharedPlayer" component={SharedPlayerScreen} />
             <RootStack.Screen name="Trim" component={TrimScreen} />

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PasswordResetScreen } from '@/app/auth/PasswordResetScreen';
 import { SignInScreen } from '@/app/auth/SignInScreen';
-
-import { RootStack } from './RootStack';
+import { RootStack } from '@/app/navigation/RootStack';
 
 export function AuthNavigator(): ReactElement {
   return (

@@ -1,14 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { TabBar } from '@/app/navigation/TabBar';
 import { CollectionsScreen } from '@/app/tabs/CollectionsScreen';
 import { HomeScreen } from '@/app/tabs/HomeScreen';
 import { LibraryScreen } from '@/app/tabs/LibraryScreen';
 import { SearchScreen } from '@/app/tabs/SearchScreen';
 import { SettingsScreen } from '@/app/tabs/SettingsScreen';
 import type { TabParamList } from '@/src/types/navigation';
-
-import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

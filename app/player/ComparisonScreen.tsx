@@ -70,7 +70,7 @@ export function ComparisonScreen({
             color="accent"
             label={t('comparison.swap')}
             onPress={() => setIsSwapped(!isSwapped)}
-            style={styles.swapButton}
+            edge="trailing"
           />
         )
       }
@@ -96,5 +96,4 @@ export function ComparisonScreen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  swapButton: { marginRight: -10 },
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { ContentUnavailable } from '@/components/feed/player/ContentUnavailable';
 import { SharedPlayer } from '@/components/feed/player/SharedPlayer';
-import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
 import { PlayerPlaceholder } from '@/components/playback/PlayerPlaceholder';
 import { useFeed, useSharedCollection } from '@/src/hooks/feed/useFeed';
 import { useNextPageRequest } from '@/src/hooks/feed/useNextPageRequest';

@@ -5,12 +5,11 @@ import { useStore } from 'zustand';
 import { AccountNavigator } from '@/app/navigation/AccountNavigator';
 import { AuthNavigator } from '@/app/navigation/AuthNavigator';
 import { NavigationRoot } from '@/app/navigation/NavigationRoot';
+import { AccountHosts } from '@/app/providers/AccountHosts';
+import { AccountProvider } from '@/app/providers/AccountProvider';
 import { createQueryClient } from '@/src/hooks/queryClient';
 import { ServicesContext } from '@/src/hooks/useServices';
 import type { ServiceContainer } from '@/src/services/serviceContainer';
-
-import { AccountHosts } from './AccountHosts';
-import { AccountProvider } from './AccountProvider';
 
 /** Renders the signed-in user's app or the sign-in screens. Suspends while services load. */
 export function AuthSwitch({ container }: { container: ServiceContainer }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';

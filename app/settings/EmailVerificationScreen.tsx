@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailCodeField } from '@/components/auth/EmailCodeField';
-import { FormHeading } from '@/components/auth/FormHeading';
-import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
 import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/FormScreen';

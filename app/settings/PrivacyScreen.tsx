@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormHeading } from '@/components/auth/FormHeading';
+import { FormHeading } from '@/components/forms/FormHeading';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';

@@ -7,15 +7,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { CollectionCard } from '@/components/collections/CollectionCard';
 import { NewCollectionSheet } from '@/components/collections/NewCollectionSheet';
 import { Button } from '@/components/ui/Button';
+import { CardSkeletons } from '@/components/ui/CardSkeletons';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { LargeTitleHeader } from '@/components/ui/LargeTitleHeader';
 import { Screen } from '@/components/ui/Screen';
 import { scrollContentStyle } from '@/components/ui/ScrollScreen';
-import { Skeleton } from '@/components/ui/Skeleton';
 import type { CollectionSummary } from '@/src/db/repositories/collectionSummaryRepository';
 import { useCollections } from '@/src/hooks/collections/useCollections';
-import { radii, sizes } from '@/src/theme';
+import { sizes, spacing } from '@/src/theme';
 import type { TabScreenProps } from '@/src/types/navigation';
 
 export function CollectionsScreen({ navigation }: TabScreenProps<'Collections'>): ReactElement {
@@ -48,7 +48,7 @@ export function CollectionsScreen({ navigation }: TabScreenProps<'Collections'>)
         />
       ) : (
         <ScrollView contentContainerStyle={scrollContentStyle}>
-          {status === 'pending' && <Skeleton height={240} radius={radii.lg} />}
+          {status === 'pending' && <CardSkeletons heights={[252, 208]} />}
           {status === 'error' && <ErrorState onRetry={refetch} />}
           {status === 'success' && (
             <EmptyState icon="albums" title={t('empty.title')} message={t('empty.message')}>
@@ -69,5 +69,5 @@ export function CollectionsScreen({ navigation }: TabScreenProps<'Collections'>)
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: sizes.screenPadding },
+  list: { paddingHorizontal: sizes.screenPadding, paddingTop: spacing.sm },
 });

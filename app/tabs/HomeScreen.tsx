@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ConnectionBanner } from '@/components/feed/ConnectionBanner';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { FeedList } from '@/components/feed/FeedList';
 import { AddFriendButton } from '@/components/home/AddFriendButton';
 import { EmptyLibraryCard } from '@/components/home/EmptyLibraryCard';
@@ -69,5 +69,5 @@ export function HomeScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  feedTitle: { marginTop: spacing.sm, paddingHorizontal: sizes.screenPadding },
+  feedTitle: { marginTop: spacing.xs, paddingHorizontal: sizes.screenPadding },
 });

@@ -59,7 +59,7 @@ export function LibraryScreen({ navigation, route }: TabScreenProps<'Library'>):
           onTargetReached={setTargetDate}
         />
       ) : (
-        <ExerciseList />
+        <ExerciseList onShowSessions={() => changeView('sessions')} />
       )}
     </Screen>
   );

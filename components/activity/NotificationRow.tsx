@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ReactionAvatar } from '@/components/activity/ReactionAvatar';
 import { ClipThumbnail } from '@/components/clips/ClipThumbnail';
 import { Thumbnail } from '@/components/clips/Thumbnail';
 import { createStyles } from '@/components/ui/createStyles';
@@ -15,8 +16,6 @@ import { radii, sizes, spacing } from '@/src/theme';
 import { formatRelativeTime } from '@/src/utils/formatDate';
 import { formatTagNames, joinDetails } from '@/src/utils/formatList';
 import { formatLoad } from '@/src/utils/formatLoad';
-
-import { ReactionAvatar } from './ReactionAvatar';
 
 interface NotificationRowProps {
   notification: Schemas['Notification'];

@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useConfirmedErase } from '@/components/auth/useConfirmedErase';
 import { Banner } from '@/components/ui/Banner';
 import { useAuthStatus } from '@/src/hooks/auth/useAuthStatus';
 import { sizes, spacing } from '@/src/theme';
-
-import { useConfirmedErase } from './useConfirmedErase';
 
 /** Says what to do next while the server rejects this device's tokens. */
 export function AuthStatusHost(): ReactElement | null {

@@ -2,6 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { EmailField } from '@/components/auth/EmailField';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
@@ -9,10 +12,6 @@ import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
 import { useAppServices } from '@/src/hooks/useServices';
 import { spacing } from '@/src/theme';
 import { signInSchema, signUpSchema } from '@/src/utils/accountSchemas';
-
-import { EmailField } from './EmailField';
-import { PasswordField } from './PasswordField';
-import { RequestErrorBanner } from './RequestErrorBanner';
 
 interface CredentialsFormProps {
   onForgotPassword: (email: string) => void;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
 import { useBackHandler } from '@/components/ui/useBackHandler';
-import { sizes, spacing } from '@/src/theme';
+import { sizes } from '@/src/theme';
 
 interface OnboardingHeaderProps {
   stepIndex: number;
@@ -29,7 +29,7 @@ export function OnboardingHeader({
           iconSize={26}
           label={t('back')}
           onPress={onBack}
-          style={styles.backButton}
+          edge="leading"
         />
       )}
       <ProgressSegments stepCount={stepCount} currentStep={stepIndex + 1} style={styles.progress} />
@@ -44,6 +44,6 @@ const styles = StyleSheet.create({
     height: sizes.header,
     paddingHorizontal: sizes.screenPadding,
   },
-  backButton: { marginLeft: -spacing.md },
+
   progress: { flex: 1 },
 });

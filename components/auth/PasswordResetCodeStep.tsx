@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailCodeField } from '@/components/auth/EmailCodeField';
+import { PasswordField } from '@/components/auth/PasswordField';
+import { ResendCodeButton } from '@/components/auth/ResendCodeButton';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
@@ -10,12 +15,6 @@ import { useAppServices } from '@/src/hooks/useServices';
 import { requestPasswordReset } from '@/src/services/account/emailCodes';
 import { showToast } from '@/src/store/toastStore';
 import { passwordResetSchema } from '@/src/utils/accountSchemas';
-
-import { EmailCodeField } from './EmailCodeField';
-import { FormHeading } from './FormHeading';
-import { PasswordField } from './PasswordField';
-import { RequestErrorBanner } from './RequestErrorBanner';
-import { ResendCodeButton } from './ResendCodeButton';
 
 interface PasswordResetCodeStepProps {
   email: string;

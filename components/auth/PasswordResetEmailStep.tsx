@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmailField } from '@/components/auth/EmailField';
+import { FormHeading } from '@/components/forms/FormHeading';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
 import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
@@ -8,10 +11,6 @@ import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
 import { useAppServices } from '@/src/hooks/useServices';
 import { requestPasswordReset } from '@/src/services/account/emailCodes';
 import { passwordResetRequestSchema } from '@/src/utils/accountSchemas';
-
-import { EmailField } from './EmailField';
-import { FormHeading } from './FormHeading';
-import { RequestErrorBanner } from './RequestErrorBanner';
 
 interface PasswordResetEmailStepProps {
   initialEmail: string;

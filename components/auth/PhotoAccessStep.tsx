@@ -1,17 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PHOTO_ACCESS_APPEARANCES } from '@/components/import/PhotoAccessPrompt';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useOnboardingPhotoAccess } from '@/src/hooks/auth/useOnboardingPhotoAccess';
-
-const APPEARANCES = {
-  undetermined: { icon: 'images', tone: 'accent' },
-  limited: { icon: 'images', tone: 'gold' },
-  denied: { icon: 'eye-off', tone: 'gold' },
-} as const;
 
 interface PhotoAccessStepProps {
   header: ReactNode;
@@ -34,7 +29,7 @@ export function PhotoAccessStep({ header, onFinish }: PhotoAccessStepProps): Rea
   return (
     <ScrollScreen header={header} footer={footer}>
       <EmptyState
-        {...APPEARANCES[access]}
+        {...PHOTO_ACCESS_APPEARANCES[access]}
         title={t(`${access}.title`)}
         message={t(`${access}.message`)}
       >

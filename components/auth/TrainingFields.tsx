@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { TrainingStyleGrid } from '@/components/auth/TrainingStyleGrid';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { MAX_GOAL_LENGTH, type ProfileValues } from '@/src/utils/accountSchemas';
-
-import { TrainingStyleGrid } from './TrainingStyleGrid';
 
 interface TrainingFieldsProps {
   control: Control<ProfileValues>;

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { CardSkeletons } from '@/components/ui/CardSkeletons';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/src/api/types';
 import { useStorageUsage } from '@/src/hooks/backup/useStorageUsage';
@@ -45,14 +45,7 @@ export function StorageCard(): ReactElement {
       />
     );
   }
-  return (
-    <Card accessible aria-busy aria-label={t('common:loading')} style={styles.card}>
-      <Skeleton width="30%" height={18} />
-      <Skeleton width="55%" height={32} />
-      <Skeleton height={8} />
-      <Skeleton width="45%" height={18} />
-    </Card>
-  );
+  return <CardSkeletons heights={[134]} />;
 }
 
 function StorageUsageCard({ usage }: { usage: Schemas['StorageUsage'] }): ReactElement {

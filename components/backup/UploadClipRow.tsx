@@ -19,7 +19,7 @@ export function formatUploadTitle(clip: Clip): string {
   const tagNames = formatTagNames(clip.tags);
   return joinDetails([
     tagNames,
-    formatSessionDate(clip.sessionDate),
+    formatSessionDate(clip.sessionDate, 'short'),
     !tagNames && formatClipDuration(clip),
   ]);
 }

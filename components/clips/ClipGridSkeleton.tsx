@@ -1,10 +1,10 @@
 import { range } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TileColumns } from '@/components/clips/TileColumns';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { radii, sizes, spacing } from '@/src/theme';
 
 const ROW_COUNT = 3;
@@ -18,9 +18,8 @@ export function ClipGridSkeleton({
   aspectRatio,
   hasHeader = false,
 }: ClipGridSkeletonProps): ReactElement {
-  const { t } = useTranslation('common');
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
+    <SkeletonGroup style={styles.container}>
       {hasHeader && (
         <View style={styles.header}>
           <Skeleton width={160} height={18} />
@@ -34,7 +33,7 @@ export function ClipGridSkeleton({
           renderCell={() => <Skeleton radius={radii.md} style={styles.tile} />}
         />
       ))}
-    </View>
+    </SkeletonGroup>
   );
 }
 

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useVideoImport } from '@/src/hooks/import/useVideoImport';
 import { useSearchResults } from '@/src/hooks/search/useSearchResults';
 import { useUsedTags } from '@/src/hooks/search/useUsedTags';
 import { spacing } from '@/src/theme';
@@ -27,6 +28,7 @@ export function ClipPicker({
   initialTagId,
 }: ClipPickerProps): ReactElement {
   const { t } = useTranslation('clips');
+  const { importFromPicker } = useVideoImport();
   const [tagId, setTagId] = useState(initialTagId);
   const results = useSearchResults({ ...DEFAULT_SEARCH_FILTERS, tagIds: tagId ? [tagId] : [] });
   const { data: tags = [] } = useUsedTags();
@@ -48,7 +50,9 @@ export function ClipPicker({
       />
     </EmptyState>
   ) : (
-    <EmptyState icon="film" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')} />
+    <EmptyState icon="film" title={t('picker.emptyTitle')} message={t('picker.emptyMessage')}>
+      <Button label={t('picker.import')} icon="add" onPress={() => importFromPicker()} />
+    </EmptyState>
   );
 
   return (

@@ -40,7 +40,14 @@ export function ClipTileCaption({
           {line}
         </Text>
       ))}
-      <Text {...LINE_PROPS} variant="label" weight="bold" color={canAddTags ? 'accent' : 'onVideo'}>
+      <Text
+        {...LINE_PROPS}
+        variant="label"
+        weight="bold"
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}
+        color={canAddTags ? 'accent' : 'onVideo'}
+      >
         {lines.at(-1)}
       </Text>
     </ThumbnailCaption>

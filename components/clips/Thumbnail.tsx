@@ -6,9 +6,6 @@ import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { motion, radii } from '@/src/theme';
 
-/** Above the center, so that cropping a portrait frame keeps the lifter's head and the bar. */
-const CROP_POSITION = { top: '30%', left: '50%' } as const;
-
 export interface ThumbnailProps {
   uri: string | null;
   /** A stable key for a signed URL, whose query string changes between requests. */
@@ -30,16 +27,17 @@ export function Thumbnail({
 }: ThumbnailProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, style]}>
+    <View testID={uri === null ? 'thumbnail-placeholder' : undefined} style={[styles.frame, style]}>
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.picture]}>
         {hasPlaceholderIcon && <Icon name="barbell-outline" size={26} color="textDisabled" />}
         {uri !== null && (
           <Image
             accessibilityLabel=""
             source={{ uri, cacheKey }}
+            cachePolicy="memory-disk"
             recyclingKey={cacheKey ?? uri}
             contentFit="cover"
-            contentPosition={CROP_POSITION}
+
             transition={motion.fastMs}
             style={StyleSheet.absoluteFill}
           />

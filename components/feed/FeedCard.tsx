@@ -3,17 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { OwnerLabel } from '@/components/feed/OwnerLabel';
+import { ReactionBar } from '@/components/feed/ReactionBar';
+import { SharedClipPoster } from '@/components/feed/SharedClipPoster';
+import { SharedCollectionCover } from '@/components/feed/SharedCollectionCover';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { getFeedItemContent } from '@/src/services/social/feedItems';
 import type { FeedItem } from '@/src/services/social/types';
 import { sizes, spacing } from '@/src/theme';
-
-import { OwnerLabel } from './OwnerLabel';
-import { ReactionBar } from './ReactionBar';
-import { SharedClipPoster } from './SharedClipPoster';
-import { SharedCollectionCover } from './SharedCollectionCover';
 
 interface FeedCardProps {
   item: FeedItem;
@@ -44,12 +43,7 @@ export function FeedCard({ item, hasOwnerLink, onOpenMenu, onPlay }: FeedCardPro
         ) : (
           ownerLabel
         )}
-        <IconButton
-          icon="ellipsis-horizontal"
-          color="textMuted"
-          label={t(`menu.${item.type}`, { name })}
-          onPress={() => onOpenMenu(item)}
-        />
+        <MoreButton label={t(`menu.${item.type}`, { name })} onPress={() => onOpenMenu(item)} />
       </View>
       {item.type === 'clip' ? (
         <>
@@ -65,6 +59,12 @@ export function FeedCard({ item, hasOwnerLink, onOpenMenu, onPlay }: FeedCardPro
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: sizes.screenPadding, marginBottom: spacing.md },
-  header: { flexDirection: 'row', alignItems: 'center', padding: 6, paddingLeft: spacing.md },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: spacing.xs,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.lg,
+  },
   ownerLink: { flex: 1, minHeight: sizes.touchTarget },
 });

@@ -4,19 +4,18 @@ import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
+import { FeedCard } from '@/components/feed/FeedCard';
+import { FeedCardSkeleton } from '@/components/feed/FeedCardSkeleton';
+import { FeedItemMenu } from '@/components/feed/FeedItemMenu';
+import { useRefreshControl } from '@/components/feed/useRefreshControl';
 import { Footnote } from '@/components/ui/Footnote';
 import type { FeedQuery } from '@/src/hooks/feed/useFeed';
 import { useNextPageRequest } from '@/src/hooks/feed/useNextPageRequest';
 import { getFeedItemContent } from '@/src/services/social/feedItems';
 import type { FeedItem } from '@/src/services/social/types';
 import { spacing } from '@/src/theme';
-
-import { ConnectionBanner } from './ConnectionBanner';
-import { FeedCard } from './FeedCard';
-import { FeedCardSkeleton } from './FeedCardSkeleton';
-import { FeedItemMenu } from './FeedItemMenu';
-import { QueryPlaceholder } from './QueryPlaceholder';
-import { useRefreshControl } from './useRefreshControl';
 
 /** Up to this scroll offset a new card appears in view. Past it, visible cards must not move. */
 const TOP_AREA_HEIGHT = 400;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FeedList } from '@/components/feed/FeedList';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -10,8 +11,6 @@ import { useFeed } from '@/src/hooks/feed/useFeed';
 import type { FriendshipListItem } from '@/src/services/social/types';
 import { sizes, spacing } from '@/src/theme';
 import { formatMonth } from '@/src/utils/formatDate';
-
-import { FeedList } from './FeedList';
 
 export function FriendFeed({ friendship }: { friendship: FriendshipListItem }): ReactElement {
   const { t } = useTranslation('feed');

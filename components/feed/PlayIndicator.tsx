@@ -36,6 +36,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.full,
     backgroundColor: colors.accent,
   },
-  overVideo: { backgroundColor: colors.videoHighlight },
+  overVideo: { backgroundColor: colors.videoControl },
   icon: { marginLeft: spacing.xxs },
 }));

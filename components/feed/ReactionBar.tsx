@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useReactionButtons } from '@/components/feed/useReactionButtons';
 import { Chip } from '@/components/ui/Chip';
 import type { SharedClip } from '@/src/services/social/types';
 import { spacing } from '@/src/theme';
-
-import { useReactionButtons } from './useReactionButtons';
 
 export function ReactionBar({ clip }: { clip: SharedClip }): ReactElement {
   const buttons = useReactionButtons(clip);
@@ -30,6 +29,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    paddingVertical: 10,
+    paddingVertical: spacing.sm,
   },
 });

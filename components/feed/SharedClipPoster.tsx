@@ -1,4 +1,4 @@
-import { clamp, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { PersonalRecordBadge } from '@/components/clips/PersonalRecordBadge';
 import { Thumbnail } from '@/components/clips/Thumbnail';
 import { ThumbnailCaption } from '@/components/clips/ThumbnailCaption';
+import { PLAY_INDICATOR_CLEARANCE, PlayIndicator } from '@/components/feed/PlayIndicator';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { Pressable } from '@/components/ui/Pressable';
 import { useUnits } from '@/src/hooks/useProfile';
@@ -15,16 +16,14 @@ import { formatSessionDate } from '@/src/utils/formatDate';
 import { formatTagNames } from '@/src/utils/formatList';
 import { formatLoad } from '@/src/utils/formatLoad';
 
-import { PLAY_INDICATOR_CLEARANCE, PlayIndicator } from './PlayIndicator';
-
-const MAX_ASPECT_RATIO = 16 / 9;
+/** Wide enough that Home shows the first card whole, with its reactions. */
+export const POSTER_ASPECT_RATIO = 1.55;
 
 interface SharedClipPosterProps {
   clip: SharedClip;
   onPress: () => void;
 }
 
-/** A portrait poster is cropped to a square. A landscape one keeps its width, and so the bar. */
 export function SharedClipPoster({ clip, onPress }: SharedClipPosterProps): ReactElement {
   const { t } = useTranslation(['feed', 'clips']);
   const tagNames = formatTagNames(clip.tags);
@@ -34,7 +33,6 @@ export function SharedClipPoster({ clip, onPress }: SharedClipPosterProps): Reac
   const description = compact([tagNames, load, clip.isPR && t('clips:personalRecord'), date]).join(
     ', ',
   );
-  const aspectRatio = clamp(clip.width / clip.height, 1, MAX_ASPECT_RATIO);
 
   return (
     <Pressable aria-label={t('playClip', { name: clip.ownerName, description })} onPress={onPress}>
@@ -42,7 +40,7 @@ export function SharedClipPoster({ clip, onPress }: SharedClipPosterProps): Reac
         uri={clip.posterUrl}
         cacheKey={clip.posterCacheKey}
         hasPlaceholderIcon
-        style={[styles.poster, { aspectRatio }]}
+        style={styles.poster}
       >
         {clip.isPR && <PersonalRecordBadge style={styles.badge} />}
         <ThumbnailCaption size="large" overline={overline} style={styles.caption}>
@@ -55,7 +53,7 @@ export function SharedClipPoster({ clip, onPress }: SharedClipPosterProps): Reac
 }
 
 const styles = StyleSheet.create({
-  poster: { borderRadius: 0 },
+  poster: { aspectRatio: POSTER_ASPECT_RATIO, borderRadius: 0 },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
   caption: { paddingRight: PLAY_INDICATOR_CLEARANCE },
 });

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { Thumbnail } from '@/components/clips/Thumbnail';
 import { ThumbnailCaption } from '@/components/clips/ThumbnailCaption';
+import { PLAY_INDICATOR_CLEARANCE, PlayIndicator } from '@/components/feed/PlayIndicator';
+import { POSTER_ASPECT_RATIO } from '@/components/feed/SharedClipPoster';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import type { SharedCollection } from '@/src/services/social/types';
 import { spacing } from '@/src/theme';
 import { formatDuration } from '@/src/utils/formatDuration';
 import { joinDetails } from '@/src/utils/formatList';
-
-import { PLAY_INDICATOR_CLEARANCE, PlayIndicator } from './PlayIndicator';
 
 const HIGHLIGHT_POSTER_COUNT = 3;
 
@@ -47,7 +47,7 @@ export function SharedCollectionCover({
       aria-label={t('playCollection', { name: collection.ownerName, description })}
       onPress={onPress}
     >
-      <View style={[styles.cover, posters.length === 1 && styles.squareCover]}>
+      <View style={styles.cover}>
         {posters.map(({ url, cacheKey }, index) => (
           <Thumbnail
             key={cacheKey}
@@ -79,8 +79,7 @@ export function SharedCollectionCover({
 }
 
 const styles = StyleSheet.create({
-  cover: { flexDirection: 'row', gap: spacing.xxs, aspectRatio: 1.6 },
-  squareCover: { aspectRatio: 1 },
+  cover: { flexDirection: 'row', gap: spacing.xxs, aspectRatio: POSTER_ASPECT_RATIO },
   poster: { flex: 1, borderRadius: 0 },
   text: { padding: spacing.md, paddingRight: PLAY_INDICATOR_CLEARANCE },
 });

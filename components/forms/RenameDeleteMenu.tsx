@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { requestConfirmation } from '@/src/store/dialogStore';
 
 interface RenameDeleteMenuProps {
@@ -37,11 +37,7 @@ export function RenameDeleteMenu({
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('edit', { name })}
-        onPress={() => setIsMenuOpen(true)}
-      />
+      <MoreButton label={t('edit', { name })} onPress={() => setIsMenuOpen(true)} />
       <ActionSheet
         title={name}
         isOpen={isMenuOpen}

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { AddFriendButton } from '@/components/home/AddFriendButton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Footnote } from '@/components/ui/Footnote';
 import { scrollContentStyle } from '@/components/ui/ScrollScreen';
 import { useVideoImport } from '@/src/hooks/import/useVideoImport';
-
-import { AddFriendButton } from './AddFriendButton';
 
 /** For an account with neither clips nor friends. */
 export function HomeEmptyState(): ReactElement {

@@ -50,7 +50,7 @@ export function AssetBrowser({
           <PhotoAccessPrompt access="limited" onUsePicker={onUsePicker} />
         ) : (
           <EmptyState
-            icon="videocam-outline"
+            icon="videocam"
             title={t('browse.empty.title')}
             message={t('browse.empty.message')}
           />

@@ -35,7 +35,7 @@ export function ImportProgressCard({ progress, onCancel }: ImportProgressCardPro
       entering={FadeInDown.delay(motion.normalMs).duration(motion.normalMs)}
       style={[styles.card, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
-      <IconTile icon="film-outline" size={40} />
+      <IconTile icon="film" />
       <View style={styles.status}>
         <Text weight="bold" isTabular>
           {title}

@@ -6,6 +6,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import type { PhotoLibraryAccess } from '@/src/device/photoLibrary';
 import { usePhotoAccessRequest } from '@/src/hooks/import/usePhotoAccess';
 
+export const PHOTO_ACCESS_APPEARANCES = {
+  undetermined: { icon: 'images', tone: 'accent' },
+  limited: { icon: 'images', tone: 'gold' },
+  denied: { icon: 'lock-closed', tone: 'gold' },
+} as const;
+
 interface PhotoAccessPromptProps {
   access: Exclude<PhotoLibraryAccess, 'full'>;
   onUsePicker: () => void;
@@ -16,7 +22,7 @@ export function PhotoAccessPrompt({ access, onUsePicker }: PhotoAccessPromptProp
   const requestAccess = usePhotoAccessRequest();
   return (
     <EmptyState
-      icon={access === 'denied' ? 'lock-closed-outline' : 'images-outline'}
+      {...PHOTO_ACCESS_APPEARANCES[access]}
       title={t(`browse.${access}.title`)}
       message={t(`browse.${access}.message`)}
     >

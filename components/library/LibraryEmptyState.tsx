@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { ClipGridSkeleton } from '@/components/clips/ClipGridSkeleton';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useVideoImport } from '@/src/hooks/import/useVideoImport';
@@ -12,11 +13,11 @@ export function LibraryEmptyState(): ReactElement {
   const { t } = useTranslation('library');
   const navigation = useNavigation();
   const { importFromPicker } = useVideoImport();
-  const isRestoring = useStore(
-    useAccountServices().sync.statusStore,
-    (status) => status.isRestoring,
-  );
+  const { sync, videoImport } = useAccountServices();
+  const isRestoring = useStore(sync.statusStore, (status) => status.isRestoring);
+  const isImporting = useStore(videoImport.store, ({ progress }) => progress !== null);
 
+  if (isImporting) return <ClipGridSkeleton hasHeader />;
   if (isRestoring) {
     return (
       <EmptyState

@@ -21,7 +21,7 @@ export function SessionCalendar({
 }: SessionCalendarProps): ReactElement {
   const { t } = useTranslation('library');
   const [month, setMonth] = useState(initialMonth);
-  const { data: marks = {}, isError, refetch } = useDayMarks(month);
+  const { data: marks = {}, isPending, isError, refetch } = useDayMarks(month);
   const trainingDays = Object.values(marks);
   const personalRecordDays = trainingDays.filter((mark) => mark === 'personalRecordDay');
 
@@ -35,7 +35,7 @@ export function SessionCalendar({
         onMonthChange={setMonth}
         onSelectDate={onSelectSession}
       />
-      <View style={styles.legend}>
+      <View aria-hidden={isPending} style={[styles.legend, isPending && styles.hidden]}>
         <Footnote
           icon="ellipse"
           iconColor="accent"
@@ -58,4 +58,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xl,
   },
+  hidden: { opacity: 0 },
 });

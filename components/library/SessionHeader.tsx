@@ -74,6 +74,6 @@ export function SessionHeader({
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.sm },
-  batchTaggingButton: { borderWidth: 0, paddingHorizontal: spacing.md },
+  batchTaggingButton: { borderWidth: 0 },
   playButton: { marginHorizontal: -6 },
 });

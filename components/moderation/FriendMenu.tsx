@@ -1,15 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
+import { ReportSheet } from '@/components/moderation/ReportSheet';
+import { useModerationActions } from '@/components/moderation/useModerationActions';
 import { ActionSheet } from '@/components/ui/ActionSheet';
-import { IconButton } from '@/components/ui/IconButton';
+import { MoreButton } from '@/components/ui/MoreButton';
 import { useBlockUser, useRemoveFriend } from '@/src/hooks/moderation/useEndFriendship';
 import type { FriendshipListItem } from '@/src/services/social/types';
-import { spacing } from '@/src/theme';
-
-import { ReportSheet } from './ReportSheet';
-import { useModerationActions } from './useModerationActions';
 
 interface FriendMenuProps {
   friendship: FriendshipListItem;
@@ -29,13 +26,7 @@ export function FriendMenu({ friendship, onFriendshipEnded }: FriendMenuProps): 
 
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        color="textMuted"
-        label={t('menu.friend', { name })}
-        onPress={() => setOpenSheetName('menu')}
-        style={styles.button}
-      />
+      <MoreButton label={t('menu.friend', { name })} onPress={() => setOpenSheetName('menu')} />
       <ActionSheet
         title={name}
         isOpen={openSheetName === 'menu'}
@@ -50,8 +41,3 @@ export function FriendMenu({ friendship, onFriendshipEnded }: FriendMenuProps): 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Aligns the glyph, not its touch target, with the parent's padding.
-  button: { marginRight: -spacing.sm },
-});

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { RequestErrorBanner } from '@/components/auth/RequestErrorBanner';
+import { RequestErrorBanner } from '@/components/forms/RequestErrorBanner';
+import { ReportReasonField } from '@/components/moderation/ReportReasonField';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,8 +11,6 @@ import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
 import { useSendReport, type ReportTarget } from '@/src/hooks/moderation/useSendReport';
 import { showToast } from '@/src/store/toastStore';
 import { MAX_REPORT_TEXT_LENGTH, reportSchema } from '@/src/utils/reportForm';
-
-import { ReportReasonField } from './ReportReasonField';
 
 interface ReportSheetProps {
   target: ReportTarget;

@@ -4,10 +4,10 @@ import type { SheetAction } from '@/components/ui/ActionSheet';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 
 const ACTION_ICONS = {
-  reportClip: 'flag-outline',
-  reportUser: 'flag-outline',
-  remove: 'person-remove-outline',
-  block: 'ban-outline',
+  reportClip: 'flag',
+  reportUser: 'flag',
+  remove: 'person-remove',
+  block: 'ban',
 } as const;
 
 type CreateAction = (kind: keyof typeof ACTION_ICONS, onPress: () => void) => SheetAction;

@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { QueryPlaceholder } from '@/components/feed/QueryPlaceholder';
+import { QueryPlaceholder } from '@/components/connection/QueryPlaceholder';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CodeField } from '@/components/ui/CodeField';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { Text } from '@/components/ui/Text';
 import type { Schemas } from '@/src/api/types';
 import { useCountdown } from '@/src/hooks/pairing/useCountdown';
@@ -87,7 +88,14 @@ export function CodePanel({
         {ownCode.isSuccess && !ownCode.isFetching ? (
           <OwnCode pairingCode={ownCode.data} onRenew={() => ownCode.refetch()} />
         ) : (
-          <QueryPlaceholder query={ownCode} skeleton={<Skeleton width={220} height={52} />} />
+          <QueryPlaceholder
+            query={ownCode}
+            skeleton={
+              <SkeletonGroup>
+                <Skeleton width={220} height={52} />
+              </SkeletonGroup>
+            }
+          />
         )}
       </Card>
       <CodeField

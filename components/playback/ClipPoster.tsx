@@ -20,6 +20,7 @@ export function ClipPoster({
     <Image
       accessibilityLabel=""
       source={clip.poster}
+      cachePolicy="memory-disk"
       recyclingKey={clip.id}
       contentFit={contentFit}
       blurRadius={blurRadius}

@@ -5,12 +5,19 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { gradients, spacing } from '@/src/theme';
 
+/** The second stop is where the text ends, which gives it 4.5:1 over a white frame. */
+const GRADIENT_STOPS = [0, 0.55, 1] as const;
+
 export function PagerHeader({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();
 
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
-      <LinearGradient colors={gradients.videoTop} style={styles.gradient} />
+      <LinearGradient
+        colors={gradients.videoTop}
+        locations={GRADIENT_STOPS}
+        style={styles.gradient}
+      />
       {children}
     </View>
   );
@@ -26,5 +33,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     pointerEvents: 'box-none',
   },
-  gradient: { ...StyleSheet.absoluteFill, bottom: -56, pointerEvents: 'none' },
+  gradient: { ...StyleSheet.absoluteFill, bottom: -72, pointerEvents: 'none' },
 });

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
   withDelay,
@@ -12,6 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { motion, radii } from '@/src/theme';
 
 const VISIBLE_DURATION_MS = 450;
+const FADE_TIMING = { duration: motion.normalMs, reduceMotion: ReduceMotion.Never };
 
 /** Confirms a pause, then fades out so that it does not cover the frame under review. */
 export function PauseIndicator(): ReactElement {
@@ -20,7 +22,8 @@ export function PauseIndicator(): ReactElement {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withDelay(VISIBLE_DURATION_MS, withTiming(0, { duration: motion.normalMs })));
+    // Reduced motion would skip the delay, and the indicator would never show.
+    opacity.set(withDelay(VISIBLE_DURATION_MS, withTiming(0, FADE_TIMING), ReduceMotion.Never));
   }, [opacity]);
 
   return (

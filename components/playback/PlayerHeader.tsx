@@ -10,10 +10,16 @@ import { spacing } from '@/src/theme';
 interface PlayerHeaderProps {
   title?: string;
   subtitle?: string;
+  hasMuteButton?: boolean;
   onClose: () => void;
 }
 
-export function PlayerHeader({ title, subtitle, onClose }: PlayerHeaderProps): ReactElement {
+export function PlayerHeader({
+  title,
+  subtitle,
+  hasMuteButton = true,
+  onClose,
+}: PlayerHeaderProps): ReactElement {
   const { t } = useTranslation('player');
 
   return (
@@ -37,7 +43,7 @@ export function PlayerHeader({ title, subtitle, onClose }: PlayerHeaderProps): R
           </OverlayText>
         ) : null}
       </View>
-      <MuteButton />
+      {hasMuteButton && <MuteButton />}
     </View>
   );
 }

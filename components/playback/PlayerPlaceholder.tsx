@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PageOverlay } from '@/components/playback/PageOverlay';
@@ -7,6 +6,7 @@ import { PagerHeader } from '@/components/playback/PagerHeader';
 import { PlayerHeader } from '@/components/playback/PlayerHeader';
 import { createStyles } from '@/components/ui/createStyles';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { spacing } from '@/src/theme';
 
 interface PlayerPlaceholderProps {
@@ -17,20 +17,19 @@ interface PlayerPlaceholderProps {
 
 /** Takes the pager's place while there is no clip to show. */
 export function PlayerPlaceholder({ onClose, children }: PlayerPlaceholderProps): ReactElement {
-  const { t } = useTranslation('common');
   const styles = useStyles();
   const captionSkeleton = (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.caption}>
+    <SkeletonGroup style={styles.caption}>
       <Skeleton width={96} height={18} />
       <Skeleton width={200} height={34} />
-    </View>
+    </SkeletonGroup>
   );
 
   return (
     <View style={styles.screen}>
       {children ?? <PageOverlay caption={captionSkeleton} />}
       <PagerHeader>
-        <PlayerHeader onClose={onClose} />
+        <PlayerHeader hasMuteButton={!children} onClose={onClose} />
       </PagerHeader>
     </View>
   );

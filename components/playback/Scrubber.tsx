@@ -66,7 +66,8 @@ export function Scrubber({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.ceil(getRangeDuration(range))}

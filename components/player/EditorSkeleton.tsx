@@ -1,20 +1,18 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { radii, sizes, spacing } from '@/src/theme';
 
 /** A video frame above its controls, as on the trim and comparison screens. */
 export function EditorSkeleton(): ReactElement {
-  const { t } = useTranslation('common');
-
   return (
-    <View accessible role="progressbar" aria-label={t('loading')} style={styles.container}>
+    <SkeletonGroup style={styles.container}>
       <Skeleton radius={radii.lg} style={styles.video} />
       <Skeleton height={44} />
       <Skeleton height={64} />
-    </View>
+    </SkeletonGroup>
   );
 }
 

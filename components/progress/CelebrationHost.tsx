@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, useReducedMotion, ZoomIn } from 'react-native-reanimated';
 
 import { Confetti } from '@/components/progress/Confetti';
@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { endCelebration, useCelebrationStore } from '@/src/store/celebrationStore';
 import { motion, radii, shadows, spacing } from '@/src/theme';
 
@@ -28,12 +29,12 @@ function Celebration(): ReactElement {
   const isMotionReduced = useReducedMotion();
   const title = t('celebration');
 
+  useAnnouncement(title);
   useEffect(() => {
     playSuccessHaptic();
-    AccessibilityInfo.announceForAccessibility(title);
     const timer = setTimeout(endCelebration, DURATION_MS);
     return () => clearTimeout(timer);
-  }, [title]);
+  }, []);
 
   return (
     <Animated.View entering={ZoomIn.duration(motion.normalMs)} exiting={FadeOut}>

@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ClipThumbnail } from '@/components/clips/ClipThumbnail';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -54,12 +55,15 @@ function ExerciseRow({ exercise }: { exercise: ExerciseSummary }): ReactElement 
   );
 }
 
-export function ExerciseList(): ReactElement {
+export function ExerciseList({ onShowSessions }: { onShowSessions: () => void }): ReactElement {
   const { t } = useTranslation('progress');
   const { data: exercises = [], status, refetch } = useExercises();
+  const listRef = useRef<FlashListRef<ExerciseSummary>>(null);
+  useScrollToTop(listRef);
   if (exercises.length > 0) {
     return (
       <FlashList
+        ref={listRef}
         data={exercises}
         keyExtractor={(exercise) => exercise.tagId}
         renderItem={({ item }) => <ExerciseRow exercise={item} />}
@@ -73,7 +77,9 @@ export function ExerciseList(): ReactElement {
       {status === 'pending' && <ListSkeleton />}
       {status === 'error' && <ErrorState onRetry={refetch} />}
       {status === 'success' && (
-        <EmptyState icon="barbell" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
+        <EmptyState icon="barbell" title={t('list.emptyTitle')} message={t('list.emptyMessage')}>
+          <Button label={t('list.emptyAction')} variant="secondary" onPress={onShowSessions} />
+        </EmptyState>
       )}
     </ScrollView>
   );

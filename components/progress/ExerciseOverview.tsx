@@ -58,7 +58,11 @@ export function ExerciseOverview({ progress }: { progress: ExerciseProgress }): 
       <View>
         <SectionHeader
           title={t('latestClips')}
-          trailing={<TextButton label={t('seeAll', { clipCount })} onPress={showAllClips} />}
+          trailing={
+            clipCount > recentClips.length && (
+              <TextButton label={t('seeAll', { clipCount })} onPress={showAllClips} />
+            )
+          }
         />
         <View style={styles.tiles}>
           <TileColumns renderCell={renderRecentClip} />

@@ -59,7 +59,8 @@ export function ProgressChart({
   return (
     <View
       accessible
-      role="slider"
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={points.length - 1}
@@ -88,6 +89,7 @@ export function ProgressChart({
           labelStrategy="skip"
           labelMinGap={24}
           formatXLabel={(date) => format(date, datePattern)}
+          formatYLabel={(value) => (Number.isInteger(value) ? String(value) : '')}
           renderDot={renderDot}
           activeDot={false}
           interaction={{ mode: 'tap', onSelect: ({ index }) => selectPoint(index) }}

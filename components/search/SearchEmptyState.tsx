@@ -49,5 +49,5 @@ export function SearchEmptyState({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: spacing.xxl },
+  container: { paddingTop: spacing.lg },
 });

@@ -11,7 +11,7 @@ import { useReminder } from '@/src/hooks/settings/useReminder';
 import { usePreference } from '@/src/hooks/usePreference';
 import { useUnits } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
-import { sizes, spacing } from '@/src/theme';
+import { spacing } from '@/src/theme';
 
 function UnitsSelector(): ReactElement {
   const { t } = useTranslation('settings', { keyPrefix: 'units' });
@@ -26,7 +26,6 @@ function UnitsSelector(): ReactElement {
           label={t(units)}
           isSelected={units === selectedUnits}
           onPress={() => profile.updateProfile({ units })}
-          style={styles.unitsChip}
         />
       ))}
     </View>
@@ -77,5 +76,4 @@ export function PreferencesSection(): ReactElement {
 
 const styles = StyleSheet.create({
   unitsSelector: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
-  unitsChip: { minWidth: sizes.touchTarget, justifyContent: 'center' },
 });

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ReactionSummary } from '@/components/sharing/ReactionSummary';
+import { StatusPill } from '@/components/sharing/StatusPill';
 import { TextButton } from '@/components/ui/TextButton';
 import { useShareProgress } from '@/src/hooks/sharing/useShareProgress';
 import { isSharePending } from '@/src/services/sharing/sharingRules';
 import type { Clip } from '@/src/types/library';
-
-import { ReactionSummary } from './ReactionSummary';
-import { StatusPill } from './StatusPill';
 
 /** Tells the owner whether friends can watch `clip`. Renders nothing for a private clip. */
 export function ClipSharingStatus({ clip }: { clip: Clip }): ReactElement | null {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CollectionShareProgress } from '@/components/sharing/CollectionShareProgress';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Switch } from '@/components/ui/Switch';
@@ -9,8 +10,6 @@ import { useFriendCount } from '@/src/hooks/feed/useFriendships';
 import { useCollectionSharing } from '@/src/hooks/sharing/useCollectionSharing';
 import { selectCurrentUpload } from '@/src/services/sharing/sharingRules';
 import type { Collection } from '@/src/types/library';
-
-import { CollectionShareProgress } from './CollectionShareProgress';
 
 export function CollectionShareCard({ collection }: { collection: Collection }): ReactElement {
   const { t } = useTranslation('sharing');

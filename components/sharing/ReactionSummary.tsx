@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ReactionAvatar } from '@/components/activity/ReactionAvatar';
+import { StatusPill } from '@/components/sharing/StatusPill';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pressable } from '@/components/ui/Pressable';
@@ -13,8 +14,6 @@ import { REACTION_EMOJI } from '@/src/services/social/reactions';
 import { sizes } from '@/src/theme';
 import { formatRelativeTime } from '@/src/utils/formatDate';
 import { joinDetails } from '@/src/utils/formatList';
-
-import { StatusPill } from './StatusPill';
 
 /** Names who reacted to the user's own shared clip, and opens the full list. */
 export function ReactionSummary({ clipId }: { clipId: string }): ReactElement {

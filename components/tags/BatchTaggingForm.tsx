@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ClipPreview } from '@/components/playback/ClipPreview';
 import { RecordSuggestionBanner } from '@/components/progress/RecordSuggestionBanner';
@@ -10,6 +10,7 @@ import { LoadFields } from '@/components/tags/LoadFields';
 import { TagSelector } from '@/components/tags/TagSelector';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirmDiscard';
+import { createStyles } from '@/components/ui/createStyles';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ProgressSegments } from '@/components/ui/ProgressSegments';
@@ -33,6 +34,7 @@ export function BatchTaggingForm({
   ...formOptions
 }: BatchTaggingFormProps): ReactElement {
   const { t } = useTranslation('tags');
+  const styles = useStyles();
   const { clip } = formOptions;
   const { control, isDirty, saveClip } = useClipForm(formOptions);
   const { value: tagIds, onChange: setTagIds } = useController({ control, name: 'tagIds' }).field;
@@ -77,18 +79,23 @@ export function BatchTaggingForm({
       }
     >
       <ProgressSegments stepCount={clipCount} currentStep={position} />
-      <ClipPreview clip={clip} style={styles.preview} />
+      <ClipPreview clip={clip} style={styles.preview}>
+        {/* Over the video, so that the fields stay under the thumb when it appears. */}
+        <View style={styles.suggestion}>
+          <RecordSuggestionBanner clip={clip} control={control} />
+        </View>
+      </ClipPreview>
       <TagSelector selectedTagIds={tagIds} onChange={changeTags} />
       <LoadFields control={control} />
-      <RecordSuggestionBanner clip={clip} control={control} />
     </FormScreen>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   content: { gap: spacing.md, paddingTop: 0, paddingBottom: 0 },
-  preview: { flex: 1, minHeight: 180, borderRadius: radii.lg },
+  preview: { minHeight: 180, borderRadius: radii.lg },
+  suggestion: { margin: spacing.sm, borderRadius: radii.lg, backgroundColor: colors.background },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   skipButton: { minWidth: 100 },
   saveButton: { flex: 1 },
-});
+}));

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TagNameSheet } from '@/components/tags/TagNameSheet';
-import { Chip } from '@/components/ui/Chip';
+import { Chip, CHIP_HEIGHT } from '@/components/ui/Chip';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useTags } from '@/src/hooks/tags/useTags';
-import { sizes } from '@/src/theme';
+import { radii, spacing } from '@/src/theme';
 
 /** With the two trailing chips, this fills two rows. */
 const COLLAPSED_TAG_COUNT = 4;
@@ -25,7 +25,7 @@ export function TagSelector({ selectedTagIds, onChange }: TagSelectorProps): Rea
   const [isCreating, setIsCreating] = useState(false);
 
   if (isError) return <ErrorState isCompact onRetry={refetch} />;
-  if (!tags) return <Skeleton height={2 * sizes.touchTarget} />;
+  if (!tags) return <Skeleton height={2 * CHIP_HEIGHT + spacing.sm} radius={radii.lg} />;
 
   const visibleTags = tags.filter(
     (tag, index) => isExpanded || index < COLLAPSED_TAG_COUNT || selectedTagIds.includes(tag.id),

@@ -68,7 +68,8 @@ export function TrimHandle({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait.
+        accessibilityRole="adjustable"
         aria-label={t(isStart ? 'trim.startHandle' : 'trim.endHandle')}
         aria-valuemin={0}
         aria-valuemax={Math.ceil(durationSec)}

@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { applyOpacity, radii, spacing, tones } from '@/src/theme';
 
 /** Red text on a red tint is below 4.5:1, so the danger action is white. */
@@ -33,10 +34,12 @@ export function Banner({
   style,
 }: BannerProps): ReactElement {
   const { foreground, border } = tones[tone];
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? title : undefined);
   return (
     <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isAlert ? 'alert' : 'status'}
+      aria-live={isAlert ? undefined : 'polite'}
       style={[
         styles.banner,
         { backgroundColor: applyOpacity(foreground, 0.1), borderColor: border },

@@ -14,6 +14,9 @@ const VARIANT_COLORS = {
   ghost: { background: 'transparent', foreground: 'textMuted' },
 } as const satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 
+/** A disabled button's label often says what is missing, so it keeps its contrast. */
+const DISABLED_COLORS = { background: 'raised', foreground: 'textMuted' } as const;
+
 export interface ButtonProps extends Omit<PressableProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANT_COLORS;
@@ -34,7 +37,7 @@ export function Button({
   ...pressableProps
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
-  const { background, foreground } = VARIANT_COLORS[variant];
+  const { background, foreground } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Pressable
       aria-label={label}
@@ -72,6 +75,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    opacity: 1,
   },
   large: { minHeight: 56, borderRadius: radii.lg },
   medium: { minHeight: sizes.input, borderRadius: radii.md },

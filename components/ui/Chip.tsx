@@ -6,7 +6,7 @@ import { Pressable, type PressableProps } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/src/theme';
 
-const CHIP_HEIGHT = 36;
+export const CHIP_HEIGHT = 36;
 const VERTICAL_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
 
 export interface ChipProps extends Omit<PressableProps, 'children'> {
@@ -57,11 +57,11 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
+    gap: spacing.xs,
     minWidth: sizes.touchTarget,
     maxWidth: 280,
     minHeight: CHIP_HEIGHT,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.full,
     borderWidth: 1,

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { sizes, spacing, typography } from '@/src/theme';
 
 const LABEL_OVERLAP = (sizes.touchTarget - typography.label.lineHeight) / 2;
@@ -28,6 +29,7 @@ export function Field({
   style,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
@@ -41,7 +43,7 @@ export function Field({
       )}
       {children}
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       ) : null}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pressable, type PressableProps } from '@/components/ui/Pressable';
-import { radii, sizes, type ColorName } from '@/src/theme';
+import { radii, sizes, spacing, type ColorName } from '@/src/theme';
 
 export interface IconButtonProps extends Omit<PressableProps, 'children'> {
   icon: IconName;
@@ -16,6 +16,8 @@ export interface IconButtonProps extends Omit<PressableProps, 'children'> {
   iconSize?: number;
   color?: ColorName;
   hasBadge?: boolean;
+  /** Aligns the glyph, instead of its touch target, with that edge of the parent. */
+  edge?: 'leading' | 'trailing';
 }
 
 export function IconButton({
@@ -26,12 +28,17 @@ export function IconButton({
   iconSize = size / 2,
   color = variant === 'accent' ? 'onAccent' : 'text',
   hasBadge = false,
+  edge,
   style,
   ...pressableProps
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Pressable aria-label={label} {...pressableProps} style={[styles.target, style]}>
+    <Pressable
+      aria-label={label}
+      {...pressableProps}
+      style={[styles.target, edge && styles[edge], style]}
+    >
       <View style={[styles.circle, styles[variant], { width: size, height: size }]}>
         <Icon
           name={icon}
@@ -52,6 +59,8 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  leading: { marginLeft: -spacing.md },
+  trailing: { marginRight: -10 },
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
   plain: { backgroundColor: colors.transparent },
   bordered: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },

@@ -35,11 +35,13 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactElement {
   const styles = useStyles();
+  const titleColor = tone === 'danger' ? 'danger' : 'text';
+  const contentStyle = [styles.content, Boolean(trailing) && styles.contentBeforeTrailing];
   const content = (
     <>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? <IconTile icon={icon} tone={isDisabled ? 'neutral' : tone} /> : leading}
       <View style={styles.text}>
-        <Text variant="row" color={tone === 'danger' ? 'danger' : 'text'} numberOfLines={2}>
+        <Text variant="row" color={isDisabled ? 'textMuted' : titleColor}>
           {title}
         </Text>
         {subtitle ? (
@@ -57,13 +59,13 @@ export function ListRow({
         <Pressable
           onPress={onPress}
           isDisabled={isDisabled}
-          style={styles.content}
+          style={contentStyle}
           pressedStyle={styles.pressed}
         >
           {content}
         </Pressable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -80,7 +82,10 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: 56,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
+    // A disabled row's subtitle gives the reason, so the row changes color instead of fading.
+    opacity: 1,
   },
+  contentBeforeTrailing: { paddingRight: spacing.sm },
   pressed: { backgroundColor: colors.pressed },
   text: { flex: 1 },
   trailing: {

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { ListSection } from '@/components/ui/ListSection';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
 import { radii, spacing } from '@/src/theme';
 
 /** The loading state of a `ListSection`. */
 export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement {
-  const { t } = useTranslation('common');
   return (
-    <View accessible role="progressbar" aria-label={t('loading')}>
+    <SkeletonGroup>
       <ListSection>
         {Array.from({ length: rowCount }, (_, index) => (
           <View key={index} style={styles.row}>
@@ -22,7 +21,7 @@ export function ListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactElem
           </View>
         ))}
       </ListSection>
-    </View>
+    </SkeletonGroup>
   );
 }
 

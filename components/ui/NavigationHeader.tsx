@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { sizes, spacing } from '@/src/theme';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { sizes } from '@/src/theme';
 
 interface NavigationHeaderProps {
   title?: string;
@@ -31,7 +31,7 @@ export function NavigationHeader({
             iconSize={26}
             label={t('back')}
             onPress={onBack}
-            style={styles.leadingButton}
+            edge="leading"
           />
         )}
         {onClose && (
@@ -40,12 +40,19 @@ export function NavigationHeader({
             iconSize={26}
             label={t('close')}
             onPress={onClose}
-            style={styles.leadingButton}
+            edge="leading"
           />
         )}
       </View>
       {title ? (
-        <Text role="heading" variant="row" align="center" numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant="row"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}
@@ -61,9 +68,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.header,
     paddingHorizontal: sizes.screenPadding,
   },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  // Aligns the glyph, not its touch target, with the screen padding.
-  leadingButton: { marginLeft: -spacing.md },
+  side: { flex: 1, minWidth: 56, flexDirection: 'row', alignItems: 'center' },
+
   trailing: { justifyContent: 'flex-end' },
-  title: { maxWidth: '60%' },
+  title: { flexShrink: 1 },
 });

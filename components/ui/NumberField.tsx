@@ -14,8 +14,6 @@ import { fonts, spacing } from '@/src/theme';
 import { stepNumericText, type NumericRange } from '@/src/utils/stepNumericText';
 
 const PLACEHOLDER = '–';
-/** Longer values use the smaller font, so that two fields fit side by side on a small phone. */
-const MAX_FULL_SIZE_LENGTH = 4;
 
 interface NumberFieldProps extends FieldProps, NumericRange {
   /** The text as typed; the form's schema parses and validates it. */
@@ -24,6 +22,12 @@ interface NumberFieldProps extends FieldProps, NumericRange {
   onBlur?: () => void;
   unit: string;
   inputMode?: 'decimal' | 'numeric';
+}
+
+/** Longer values use a smaller font, so that two fields fit side by side on a small phone. */
+function selectFontSize(value: string): number {
+  if (value.length <= 4) return 24;
+  return value.length === 5 ? 20 : 16;
 }
 
 /** A number that is typed, or stepped by button, horizontal swipe or screen-reader action. */
@@ -43,7 +47,7 @@ export function NumberField({
   const [unitWidth, setUnitWidth] = useState(0);
   const increaseLabel = t('field.increase', { label: fieldProps.label.toLowerCase() });
   const decreaseLabel = t('field.decrease', { label: fieldProps.label.toLowerCase() });
-  const numberStyle = [styles.number, value.length > MAX_FULL_SIZE_LENGTH && styles.longNumber];
+  const numberStyle = { fontFamily: fonts.bold, fontSize: selectFontSize(value) };
 
   function applySteps(startValue: string, stepCount: number): void {
     const nextValue =
@@ -128,8 +132,7 @@ const styles = StyleSheet.create({
     height: 56,
     marginHorizontal: -10,
   },
-  number: { fontFamily: fonts.bold, fontSize: 24 },
-  longNumber: { fontSize: 20 },
+
   spacer: { flexShrink: 1, opacity: 0 },
   unit: { paddingLeft: spacing.xs, paddingTop: 6 },
   input: { position: 'absolute', width: '100%', height: '100%', textAlign: 'center' },

@@ -3,7 +3,15 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useLayoutEffect, useRef, type ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useCallback,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,6 +47,7 @@ function OpenSheet({
   ...contentProps
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // Null after unmounting, because the portal's copy lives on until its exit animation ends.
   const latestPropsRef = useRef<Pick<SheetProps, 'hasUnsavedChanges' | 'onClose'>>(null);
@@ -73,6 +82,11 @@ function OpenSheet({
   );
 
   useBackHandler(true, requestClose);
+  // A tap on a notification or a toast can open another screen, which the sheet would cover.
+  useEffect(
+    () => (hasUnsavedChanges ? undefined : navigation?.addListener('blur', handleDismiss)),
+    [handleDismiss, hasUnsavedChanges, navigation],
+  );
 
   return (
     <BottomSheetModal

@@ -72,6 +72,7 @@ export function SheetContent({
             <SectionHeader
               title={title}
               subtitle={subtitle}
+              style={subtitle ? styles.subtitledHeader : null}
               trailing={
                 <IconButton
                   icon="close"
@@ -79,7 +80,7 @@ export function SheetContent({
                   color="textMuted"
                   label={t('close')}
                   onPress={onClose}
-                  style={styles.closeButton}
+                  edge="trailing"
                 />
               }
             />
@@ -123,7 +124,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   header: { top: 0, paddingBottom: spacing.sm },
-  closeButton: { marginRight: -10 },
+
+  subtitledHeader: { marginBottom: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: sizes.screenPadding },
   footer: { bottom: 0, gap: spacing.sm, paddingTop: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -10,6 +10,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { dismissToast, toastStore, type ToastOptions } from '@/src/store/toastStore';
 import { motion, radii, shadows, sizes, spacing } from '@/src/theme';
 
@@ -39,11 +40,11 @@ function Toast({ title, message, tone = 'info', action }: ToastOptions): ReactEl
   const styles = useStyles();
   const durationMs = action || tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
+  useAnnouncement(message ? `${title}. ${message}` : title);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message ? `${title}. ${message}` : title);
     const timer = setTimeout(dismissToast, durationMs);
     return () => clearTimeout(timer);
-  }, [title, message, durationMs]);
+  }, [durationMs]);
 
   return (
     <Animated.View

@@ -47,6 +47,7 @@ test('empty, longest, shared and deleted collections', async ({ phone, user }) =
   await pressButton(phone, 'Add clips');
   await locateClipTiles(phone, 'checkbox').first().click();
   await pressButton(phone, 'Add 1 clip');
+  await captureWithPosters(phone, 'detail-longest', 'Untagged clip');
   await setPhoneState(phone, { network: 'mobile' });
   await phone.getByRole('switch', { name: 'Share with crew' }).click();
   await captureState(phone, 'share-confirmation', 'Your notes stay private');

@@ -4,7 +4,7 @@ import { openTab } from '@/e2e/support/navigation';
 import { chooseMenuAction, dragBy, openClip, seekToFraction } from '@/e2e/support/player';
 
 import { openExerciseList, pressFirstButton } from './support/actions';
-import { captureDialog, captureState } from './support/capture';
+import { captureDialog, captureState, captureWithPosters } from './support/capture';
 import { test } from './support/fixtures';
 import { createLongestContent } from './support/longestContent';
 
@@ -33,7 +33,7 @@ test('playback, trim and comparison', async ({ demoPhone: phone }) => {
   await pressButton(phone, 'Align');
   await captureState(phone, 'comparison-alignment', 'Move both clips');
   await pressFirstButton(phone, /^Replace/);
-  await captureState(phone, 'comparison-picker', 'Choose a clip');
+  await captureWithPosters(phone, 'comparison-picker', 'kg ×');
 });
 
 test('longest text and playback failures', async ({ phone, user }) => {

@@ -17,7 +17,10 @@ test('months of training', async ({ demoPhone: phone }) => {
   await captureWithPosters(phone, 'lifts', 'Best');
   await pressFirstButton(phone, /^Squat Best/);
   await captureWithPosters(phone, 'exercise', 'Best by reps');
-  await phone.getByRole('button', { name: /\d:\d\d$/ }).last().scrollIntoViewIfNeeded();
+  await phone
+    .getByRole('button', { name: /\d:\d\d$/ })
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureState(phone, 'exercise-end', 'Latest clips');
 });
 

@@ -1,5 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { ContentUnavailable } from '@/components/feed/player/ContentUnavailable';
+import { SharedClipCaption } from '@/components/feed/player/SharedClipCaption';
+import { SharedClipSideBar } from '@/components/feed/player/SharedClipSideBar';
+import { SharedPlayerHeader } from '@/components/feed/player/SharedPlayerHeader';
 import { ReportSheet } from '@/components/moderation/ReportSheet';
 import type { PageContent } from '@/components/playback/PlaybackPage';
 import { PlaybackPager } from '@/components/playback/PlaybackPager';
@@ -13,11 +17,6 @@ import { getOwner } from '@/src/services/social/feedItems';
 import { computeStorySegments } from '@/src/services/social/stories';
 import { toPlayableClip } from '@/src/services/social/toPlayableClip';
 import type { SharedClip, SharedCollection } from '@/src/services/social/types';
-
-import { ContentUnavailable } from './ContentUnavailable';
-import { SharedClipCaption } from './SharedClipCaption';
-import { SharedClipSideBar } from './SharedClipSideBar';
-import { SharedPlayerHeader } from './SharedPlayerHeader';
 
 /** `onEndReached` is called while at most this many clips follow the active one. */
 const END_REACHED_CLIP_COUNT = 3;

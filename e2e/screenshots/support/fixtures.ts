@@ -25,6 +25,8 @@ export const test = base.extend<DisplayOptions & Fixtures>({
   openPhone: ({ openPhone, themeName, fontScale }, provide) =>
     provide(async (credentials) => {
       const phone = await openPhone();
+      // Escape stands for the back button, and a key press makes a browser draw focus rings.
+      await phone.addStyleTag({ content: '* { outline: none }' });
       await freezeVideos(phone);
       await setDefaultTheme(phone, themeName);
       if (fontScale !== 1) await emulateFontScale(phone, fontScale);

@@ -2,11 +2,10 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Banner } from '@/components/ui/Banner';
+import { useAuthStatus } from '@/src/hooks/auth/useAuthStatus';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useAccountServices } from '@/src/hooks/useServices';
 import { sizes, spacing } from '@/src/theme';
 
 interface ConnectionBannerProps {
@@ -19,16 +18,13 @@ export function ConnectionBanner({ query }: ConnectionBannerProps): ReactElement
   const { t } = useTranslation(['feed', 'common']);
   const isOnline = useIsOnline();
   // Rejected tokens have a banner of their own, above the tab bar.
-  const hasValidTokens = useStore(
-    useAccountServices().authStore,
-    ({ status }) => status === 'signedIn',
-  );
+  const hasValidTokens = useAuthStatus() === 'signedIn';
   if (isOnline && !(query.isRefetchError && hasValidTokens)) return null;
 
   return (
     <Banner
       tone="neutral"
-      icon="cloud-offline-outline"
+      icon="cloud-offline"
       title={t(isOnline ? 'unreachable.title' : 'common:offline')}
       message={t(isOnline ? 'unreachable.message' : 'offline.banner')}
       action={isOnline ? { label: t('common:retry'), onPress: () => query.refetch() } : undefined}
