@@ -7,7 +7,7 @@ import { Input } from '@/components/ui/Input';
 import { InputFrame } from '@/components/ui/InputFrame';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { spacing } from '@/src/theme';
-import { normalizeNumericText } from '@/src/utils/weight';
+import { normalizeNumericText } from '@/src/utils/normalizeText';
 
 const CODE_LENGTH = 6;
 

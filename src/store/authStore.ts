@@ -7,7 +7,7 @@ import { loadPersistedStore, type KeyValueStorage } from './persistedStore';
 /** With `expired` and `deleted`, the server rejects the tokens and the local library stays usable. */
 export type AuthStatus = 'signedOut' | 'signedIn' | 'expired' | 'deleted';
 
-export interface AuthState {
+interface AuthState {
   /** The account as of sign-in. The profile store has its current fields. */
   user: Profile | null;
   status: AuthStatus;

@@ -6,7 +6,7 @@ export type BackupState = 'local' | 'queued' | 'uploading' | 'backedUp' | 'faile
 /** State of a clip's video on the server, as of the last pull. */
 export type CloudState = 'none' | 'processing' | 'backedUp' | 'failed';
 
-export type ModerationState = 'visible' | 'underReview' | 'removed';
+type ModerationState = 'visible' | 'underReview' | 'removed';
 
 /**
  * Whether this device can read a clip's video.
@@ -70,7 +70,7 @@ export interface ClipLocalFields {
 }
 
 /** Fields that only the server changes. */
-export interface ClipServerFields {
+interface ClipServerFields {
   cloudState: CloudState;
   shared: boolean;
   isSharedDirectly: boolean;

@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { i18n } from '@/src/i18n';
 import type { Clip, ClipChanges, WeightUnit } from '@/src/types/library';
 import { MAX_NOTE_LENGTH, MAX_REPS, MAX_WEIGHT, MIN_REPS } from '@/src/utils/limits';
+import { normalizeNumericText } from '@/src/utils/normalizeText';
 import { createTextSchema } from '@/src/utils/textSchemas';
-import { convertWeight, normalizeNumericText, parseWeight } from '@/src/utils/weight';
+import { convertWeight, parseWeight } from '@/src/utils/weight';
 
 const weightSchema = z.string().transform((text, context) => {
   const result = parseWeight(text);

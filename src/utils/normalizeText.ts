@@ -1,4 +1,6 @@
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
+const DECIMAL_SEPARATORS = /[,\u066b]/g;
+const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 // Letters that NFKD does not decompose, and the punctuation that phone keyboards substitute.
 const SEARCH_REPLACEMENTS: Record<string, string> = {
@@ -39,4 +41,16 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .replace(COMBINING_DIACRITICS, '')
     .replace(/[^ -~]/g, (character) => SEARCH_REPLACEMENTS[character] ?? character);
+}
+
+/** Rewrites a number from any locale's decimal keypad with ASCII digits and a decimal point. */
+export function normalizeNumericText(text: string): string {
+  return (
+    text
+      .normalize('NFKC')
+      .trim()
+      .replace(DECIMAL_SEPARATORS, '.')
+      // Both digit ranges start at a multiple of 16.
+      .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+  );
 }

@@ -3,9 +3,8 @@ import { memoize, range, sortBy } from 'es-toolkit';
 
 import { i18n } from '@/src/i18n';
 import type { DatePattern } from '@/src/types/search';
-import { normalizeSearchText } from '@/src/utils/normalizeText';
+import { normalizeNumericText, normalizeSearchText } from '@/src/utils/normalizeText';
 import { computeSessionDate } from '@/src/utils/sessionDate';
-import { normalizeNumericText } from '@/src/utils/weight';
 
 type DatePart = 'year' | 'month' | 'day';
 

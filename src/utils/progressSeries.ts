@@ -1,6 +1,7 @@
 import { groupBy, maxBy } from 'es-toolkit';
 
 import type { ProgressMetric, ProgressPoint, ProgressSeries } from '@/src/types/progress';
+import { extractMonth } from '@/src/utils/month';
 
 export interface Transformation {
   source: 'personalRecords' | 'monthlyBests';
@@ -22,7 +23,7 @@ export function selectTransformation(
   if (personalRecordIds.length >= MIN_TRANSFORMATION_CLIP_COUNT) {
     return { source: 'personalRecords', clipIds: personalRecordIds };
   }
-  const pointsByMonth = groupBy(points, (point) => point.sessionDate.slice(0, 'YYYY-MM'.length));
+  const pointsByMonth = groupBy(points, (point) => extractMonth(point.sessionDate));
   const clipIds = Object.values(pointsByMonth).flatMap(
     (monthPoints) => maxBy(monthPoints, (point) => point.value)?.clipId ?? [],
   );

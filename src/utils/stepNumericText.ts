@@ -1,6 +1,6 @@
 import { clamp, round } from 'es-toolkit';
 
-import { normalizeNumericText } from '@/src/utils/weight';
+import { normalizeNumericText } from '@/src/utils/normalizeText';
 
 export interface NumericRange {
   step: number;

@@ -1,16 +1,15 @@
 import type { WeightUnit } from '@/src/types/library';
 import { MAX_WEIGHT, MAX_WEIGHT_DECIMALS } from '@/src/utils/limits';
+import { normalizeNumericText } from '@/src/utils/normalizeText';
 
 export const POUNDS_PER_KILOGRAM = 2.20462;
 
 const CONVERSION_STEP = 0.5;
 const DECIMAL_NUMBER = /^(\d+\.?\d*|\.\d+)$/;
-const DECIMAL_SEPARATORS = /[,\u066b]/g;
-const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
-export type WeightErrorCode = 'notANumber' | 'outOfRange' | 'tooManyDecimals';
+type WeightErrorCode = 'notANumber' | 'outOfRange' | 'tooManyDecimals';
 
-export type WeightParseResult =
+type WeightParseResult =
   { isValid: true; weight: number | null } | { isValid: false; errorCode: WeightErrorCode };
 
 /** Returns the unrounded weight in kilograms, for comparisons across units. */
@@ -23,18 +22,6 @@ export function convertWeight(weight: number, fromUnit: WeightUnit, toUnit: Weig
   if (fromUnit === toUnit) return weight;
   const converted = toUnit === 'lb' ? weight * POUNDS_PER_KILOGRAM : weight / POUNDS_PER_KILOGRAM;
   return Math.round(converted / CONVERSION_STEP) * CONVERSION_STEP;
-}
-
-/** Rewrites a number from any locale's decimal keypad with ASCII digits and a decimal point. */
-export function normalizeNumericText(text: string): string {
-  return (
-    text
-      .normalize('NFKC')
-      .trim()
-      .replace(DECIMAL_SEPARATORS, '.')
-      // Both digit ranges start at a multiple of 16.
-      .replace(ARABIC_INDIC_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
-  );
 }
 
 /** Parses a typed weight. Blank text is valid and means no weight. */

@@ -165,7 +165,8 @@ it('opens no socket if it is stopped while it reads the token', async () => {
   const { client, stopClient } = await startClient();
   stopClient();
 
-  client.start()();
+  const stopAgain = client.start();
+  stopAgain();
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(sockets).toHaveLength(1);

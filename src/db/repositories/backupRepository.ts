@@ -1,17 +1,16 @@
 import type { Queryable } from '@/src/db/connection';
-import { selectIds } from '@/src/db/repositories/sqlHelpers';
+import { countRows, selectAggregates, selectIds } from '@/src/db/repositories/sqlHelpers';
 import type { BackupCounts } from '@/src/types/backup';
 
-export async function getBackupCounts(queryable: Queryable): Promise<BackupCounts> {
-  const counts = await queryable.getFirst<BackupCounts>(
+export function getBackupCounts(queryable: Queryable): Promise<BackupCounts> {
+  return selectAggregates<BackupCounts>(
+    queryable,
     `SELECT count(*) AS queuedCount, count(*) FILTER (WHERE attempt_count > 0) AS retryingCount,
        (SELECT count(*) FROM clips WHERE backup_state = 'uploading' AND cloud_state = 'processing')
          AS processingCount,
        (SELECT count(*) FROM clips WHERE backup_state = 'failed') AS failedCount
      FROM upload_jobs`,
   );
-  if (!counts) throw new Error('The aggregate query returned no row');
-  return counts;
 }
 
 /** Newest first. */
@@ -23,19 +22,15 @@ export function listFailedClipIds(queryable: Queryable): Promise<string[]> {
   );
 }
 
-async function countClips(queryable: Queryable, condition: string): Promise<number> {
-  const sql = `SELECT count(*) AS clipCount FROM clips WHERE ${condition}`;
-  return (await queryable.getFirst<{ clipCount: number }>(sql))?.clipCount ?? 0;
-}
-
 export function countBackedUpClips(queryable: Queryable): Promise<number> {
-  return countClips(queryable, `backup_state = 'backedUp'`);
+  return countRows(queryable, 'clips', `backup_state = 'backedUp'`);
 }
 
 /** Counts the clips whose video is in the cloud and not on this device. */
 export function countCloudOnlyClips(queryable: Queryable): Promise<number> {
-  return countClips(
+  return countRows(
     queryable,
+    'clips',
     `local_availability != 'available' AND cloud_state IN ('processing', 'backedUp')`,
   );
 }

@@ -9,14 +9,14 @@ import type { Collection, CollectionChanges, NewCollection } from '@/src/types/l
 import { applyMembershipChanges } from '@/src/utils/collectionOrder';
 
 /** A row selected with `COLLECTION_COLUMNS`. */
-export interface CollectionRow extends Pick<Collection, 'id' | 'name' | 'kind' | 'updatedAt'> {
+interface CollectionRow extends Pick<Collection, 'id' | 'name' | 'kind' | 'updatedAt'> {
   clipIds: string;
   shared: number;
   existsOnServer: number;
 }
 
 /** The select list of a `CollectionRow`. The query must name the table `collections`. */
-export const COLLECTION_COLUMNS = `
+const COLLECTION_COLUMNS = `
   collections.id, collections.name, collections.kind, collections.shared,
   collections.updated_at AS updatedAt, collections.exists_on_server AS existsOnServer,
   (SELECT json_group_array(clip_id ORDER BY position, clip_id) FROM collection_clips
@@ -24,7 +24,7 @@ export const COLLECTION_COLUMNS = `
 
 const CLIP_LIST_FIELDS = ['addClipIds', 'removeClipIds', 'clipOrder'] as const;
 
-export function mapCollectionRow(row: CollectionRow): Collection {
+function mapCollectionRow(row: CollectionRow): Collection {
   return {
     ...row,
     clipIds: JSON.parse(row.clipIds) as string[],

@@ -32,7 +32,7 @@ export async function enqueueMutations(
 
 export async function findOldestEntry(
   queryable: Queryable,
-  excludedEntityIds: readonly string[] = [],
+  excludedEntityIds: readonly string[],
 ): Promise<OutboxEntry | null> {
   const row = await queryable.getFirst<OutboxRow>(
     `${SELECT_ENTRIES} WHERE entity_id NOT IN ${JSON_LIST} ORDER BY sequence LIMIT 1`,

@@ -1,5 +1,10 @@
 import type { Queryable } from '@/src/db/connection';
-import { JSON_LIST, selectIds } from '@/src/db/repositories/sqlHelpers';
+import {
+  countRows,
+  JSON_LIST,
+  selectAggregates,
+  selectIds,
+} from '@/src/db/repositories/sqlHelpers';
 
 export interface ClipCounts {
   clipCount: number;
@@ -17,11 +22,12 @@ const MAY_BE_ONLY_COPY = `
   OR local_availability = 'otherDevice'
   OR (local_availability != 'available' AND (cloud_state != 'none' OR backup_state = 'backedUp'))`;
 
-export async function summarizeClips(
+export function summarizeClips(
   queryable: Queryable,
   clipIds: readonly string[],
 ): Promise<ClipCounts> {
-  const counts = await queryable.getFirst<ClipCounts>(
+  return selectAggregates<ClipCounts>(
+    queryable,
     `SELECT count(*) AS clipCount,
        count(*) FILTER (WHERE is_favorite) AS favoriteCount,
        count(*) FILTER (WHERE shared) AS sharedCount,
@@ -30,8 +36,6 @@ export async function summarizeClips(
      FROM clips WHERE id IN ${JSON_LIST}`,
     [JSON.stringify(clipIds)],
   );
-  // An aggregate without GROUP BY always returns one row.
-  return counts as ClipCounts;
 }
 
 /** Returns the ids of the tags that every one of `clipIds` has. */
@@ -48,9 +52,6 @@ export function listCommonTagIds(
 }
 
 /** Counts, over the whole library, the clips whose video may exist only in the app or the cloud. */
-export async function countOnlyCopyClips(queryable: Queryable): Promise<number> {
-  const row = await queryable.getFirst<{ clipCount: number }>(
-    `SELECT count(*) AS clipCount FROM clips WHERE ${MAY_BE_ONLY_COPY}`,
-  );
-  return row?.clipCount ?? 0;
+export function countOnlyCopyClips(queryable: Queryable): Promise<number> {
+  return countRows(queryable, 'clips', MAY_BE_ONLY_COPY);
 }

@@ -20,6 +20,27 @@ export async function selectIds(
   return rows.map((row) => row.id);
 }
 
+/** Returns the one row of an aggregate query without GROUP BY. */
+export async function selectAggregates<Row>(
+  queryable: Queryable,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Row> {
+  const row = await queryable.getFirst<Row>(sql, parameters);
+  if (!row) throw new Error('Aggregate query returned no row');
+  return row;
+}
+
+/** Counts the rows of `table` that satisfy the SQL expression `condition`. */
+export async function countRows(
+  queryable: Queryable,
+  table: string,
+  condition: string,
+): Promise<number> {
+  const sql = `SELECT count(*) AS rowCount FROM ${table} WHERE ${condition}`;
+  return (await selectAggregates<{ rowCount: number }>(queryable, sql)).rowCount;
+}
+
 /**
  * Inserts `rows`, which all have the same columns. With `isUpsert`, a row whose id exists is
  * updated in those columns instead.

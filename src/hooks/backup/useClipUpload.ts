@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { findJobByClipId } from '@/src/db/repositories/uploadJobRepository';
@@ -7,14 +6,17 @@ import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { getBackupFailureMessage } from '@/src/services/backup/getBackupFailureMessage';
 import type { Clip } from '@/src/types/library';
+import { isUploaded } from '@/src/utils/clipStatus';
 
 import { useIsWaitingForWifi } from './useIsWaitingForWifi';
 
 export type ClipUpload =
-  | { status: 'local' | 'queued' | 'offline' | 'retrying' | 'processing' | 'backedUp' }
+  | {
+      status:
+        'local' | 'queued' | 'offline' | 'waitingForWifi' | 'retrying' | 'processing' | 'backedUp';
+    }
   | { status: 'uploading'; progress: number }
-  | { status: 'waitingForWifi'; uploadNow: () => void }
-  | { status: 'failed'; message: string; retryUpload: () => void };
+  | { status: 'failed'; message: string };
 
 /** Describes where one clip's video is on its way to the cloud. */
 export function useClipUpload(
@@ -31,21 +33,14 @@ export function useClipUpload(
     (database) => findJobByClipId(database, clip.id),
     { enabled: clip.backupState === 'queued' },
   );
-  const retry = useMutation({ mutationFn: () => uploadQueue.retryClips([clip.id]) });
-  const mobileData = useMutation({ mutationFn: () => uploadQueue.allowMobileData([clip.id]) });
 
-  if (clip.cloudState === 'backedUp' || clip.cloudState === 'processing') {
-    return { status: clip.cloudState };
-  }
+  if (isUploaded(clip.cloudState)) return { status: clip.cloudState };
   if (progress !== null) return { status: 'uploading', progress };
   if (clip.backupState === 'local') return { status: 'local' };
   if (clip.backupState === 'failed') {
-    const message = getBackupFailureMessage(clip.backupFailureCode);
-    return { status: 'failed', message, retryUpload: () => retry.mutate() };
+    return { status: 'failed', message: getBackupFailureMessage(clip.backupFailureCode) };
   }
   if (!isOnline) return { status: 'offline' };
-  if (isWaitingForWifi && !job?.allowsMobileData) {
-    return { status: 'waitingForWifi', uploadNow: () => mobileData.mutate() };
-  }
+  if (isWaitingForWifi && !job?.allowsMobileData) return { status: 'waitingForWifi' };
   return { status: job && job.attemptCount > 0 ? 'retrying' : 'queued' };
 }

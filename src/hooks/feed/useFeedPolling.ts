@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
+import { useAuthStatus } from '@/src/hooks/auth/useAuthStatus';
 import { useIsScreenActive } from '@/src/hooks/playback/useIsScreenActive';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAccountServices } from '@/src/hooks/useServices';
@@ -12,12 +13,12 @@ const POLLING_INTERVAL_MS = 8_000;
 
 /** Polls while the calling screen is visible and the WebSocket is down. */
 export function useFeedPolling(): void {
-  const { authStore, realtime } = useAccountServices();
+  const { realtime } = useAccountServices();
   const queryClient = useQueryClient();
   const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
   const { isConnected } = useStore(realtime.statusStore);
-  const hasValidTokens = useStore(authStore, ({ status }) => status === 'signedIn');
+  const hasValidTokens = useAuthStatus() === 'signedIn';
   const isPolling = isScreenActive && isOnline && hasValidTokens && !isConnected;
 
   useEffect(() => {

@@ -11,7 +11,7 @@ import {
   subscribeToUploadConditions,
 } from './uploadPolicy';
 
-export interface AttemptMonitor {
+interface AttemptMonitor {
   sessionType: SessionType;
   /** Aborts when the attempt must stop. */
   signal: AbortSignal;

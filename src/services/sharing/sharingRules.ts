@@ -1,7 +1,7 @@
 import type { BackupState, Clip, LocalAvailability } from '@/src/types/library';
 import { getUnavailableReason } from '@/src/utils/clipStatus';
 
-export type SharingRestriction = Exclude<LocalAvailability, 'available'> | 'removed';
+type SharingRestriction = Exclude<LocalAvailability, 'available'> | 'removed';
 
 /** Returns why `clip` cannot become shared, or null if it can. */
 export function getSharingRestriction(clip: Clip): SharingRestriction | null {

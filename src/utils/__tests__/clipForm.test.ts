@@ -1,5 +1,10 @@
 import { buildClip } from '@/src/db/__tests__/support/clipFactory';
-import { buildClipChanges, carryOverInput, clipFormSchema, createClipFormInput } from '@/src/utils/clipForm';
+import {
+  buildClipChanges,
+  carryOverInput,
+  clipFormSchema,
+  createClipFormInput,
+} from '@/src/utils/clipForm';
 
 const EMPTY_INPUT = createClipFormInput(buildClip(), 'kg');
 const NO_TAG_CHANGES = { addTagIds: [], removeTagIds: [] };
@@ -24,7 +29,10 @@ describe('clipFormSchema', () => {
     expect(error?.issues[0].message).toBe(expectedMessage);
   });
 
-  test.each([[300, true], [301, false]])('a note of %i emoji is valid: %s', (length, isValid) => {
+  test.each([
+    [300, true],
+    [301, false],
+  ])('a note of %i emoji is valid: %s', (length, isValid) => {
     const note = '💪'.repeat(length);
     expect(clipFormSchema.safeParse({ ...EMPTY_INPUT, note }).success).toBe(isValid);
   });

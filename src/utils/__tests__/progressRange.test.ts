@@ -9,7 +9,11 @@ const POINTS = [
 const SERIES = { oneRepMax: POINTS, reps: [{ sessionDate: '2027-01-01', value: 12 }] };
 
 function selectValues(options) {
-  const points = selectChartPoints(SERIES, { metric: 'oneRepMax', range: 'all', units: 'kg', ...options }, NOW);
+  const points = selectChartPoints(
+    SERIES,
+    { metric: 'oneRepMax', range: 'all', units: 'kg', ...options },
+    NOW,
+  );
   return points.map((point) => Math.round(point.value));
 }
 
@@ -30,5 +34,10 @@ test('reps do not depend on the units', () => {
 });
 
 test('the summary measures the gain from the first point to the best', () => {
-  expect(summarizePoints(POINTS)).toEqual({ bestValue: 150, gain: 50, firstSessionDate: '2025-06-01', bestSessionDate: '2026-10-07' });
+  expect(summarizePoints(POINTS)).toEqual({
+    bestValue: 150,
+    gain: 50,
+    firstSessionDate: '2025-06-01',
+    bestSessionDate: '2026-10-07',
+  });
 });

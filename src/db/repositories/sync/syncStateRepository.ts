@@ -1,6 +1,6 @@
 import type { Queryable, Transaction } from '@/src/db/connection';
 
-export interface SyncState {
+interface SyncState {
   /** The last server revision that this device has applied. */
   cursor: number;
   /** Null before the first pull. */

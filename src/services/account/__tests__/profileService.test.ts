@@ -5,7 +5,7 @@ import { createProfileService } from '@/src/services/account/profileService';
 
 function createService() {
   const server = { profile: { displayName: 'Robin', units: 'kg' }, isReachable: true };
-  const respond = async (_path, { body = {} } = {}) => {
+  const handleRequest = async (_path, { body = {} } = {}) => {
     if (!server.isReachable) throw new NetworkError('Unreachable');
     if (body.displayName === '') {
       const error = { code: 'validation_error', fieldErrors: { displayName: ['Blank.'] } };
@@ -16,7 +16,7 @@ function createService() {
   };
   const profileStore = createStore(() => ({ profile: server.profile, pendingChanges: {} }));
   const service = createProfileService({
-    api: { GET: respond, PATCH: respond },
+    api: { GET: handleRequest, PATCH: handleRequest },
     profileStore,
     crashReporter: { reportError: jest.fn() },
   });

@@ -1,11 +1,10 @@
 import { findClipsByIds, updateClips } from '@/src/db/repositories/clipRepository';
 import { selectIds } from '@/src/db/repositories/sqlHelpers';
 import type { AccountServices } from '@/src/services/account/accountServices';
+import { BUILT_IN_TAGS } from '@/src/utils/builtInTags';
 
 import { advanceSeconds, createBackupFixture, signIn } from './support/backupFixture';
 import { FakeBackupServer } from './support/FakeBackupServer';
-
-const SQUAT_TAG_ID = '00000000-0000-4000-8000-000000000001';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -26,7 +25,7 @@ test('importing the same videos after a reinstallation restores their tags and u
   const { services } = await installAndImport(server, ['old-1', 'old-2', 'old-3']);
   const clipIds = (await listClips(services)).map((clip) => clip.id);
   await services.database.runTransaction((transaction) =>
-    updateClips(transaction, clipIds, { addTagIds: [SQUAT_TAG_ID] }),
+    updateClips(transaction, clipIds, { addTagIds: [BUILT_IN_TAGS.squat.id] }),
   );
   await services.uploadQueue.runInBackground(new AbortController().signal);
 
@@ -47,8 +46,9 @@ test('importing the same videos after a reinstallation restores their tags and u
   expect(reinstalled.store.uploads).toEqual([]);
 });
 
-test('queued uploads wait for their own user while another user is signed in', async () => {
-  const { container, server, services, store, addClip } = await createBackupFixture();
+async function switchUserDuringUpload() {
+  const fixture = await createBackupFixture();
+  const { container, services, store, addClip } = fixture;
   store.getBehavior.mockReturnValueOnce('hang');
   const clipId = await addClip();
   const stopQueue = services.uploadQueue.start();
@@ -59,8 +59,23 @@ test('queued uploads wait for their own user while another user is signed in', a
   const otherServices = await signIn(container, new FakeBackupServer());
   otherServices.uploadQueue.start();
   await advanceSeconds(3600);
+  return { ...fixture, otherServices, clipId };
+}
+
+test('the next user of the phone has an empty library', async () => {
+  const { otherServices } = await switchUserDuringUpload();
+
   expect(await listClips(otherServices)).toEqual([]);
+});
+
+test('no upload runs while another user is signed in', async () => {
+  const { store } = await switchUserDuringUpload();
+
   expect(store.uploads.map(({ signal }) => signal.aborted)).toEqual([true]);
+});
+
+test('queued uploads resume when their user returns', async () => {
+  const { container, server, otherServices, clipId } = await switchUserDuringUpload();
 
   await otherServices.auth.signOut();
   const returningServices = await signIn(container, server);
