@@ -15,7 +15,8 @@ export function createPhoneNetwork(serverUrl: string): NetworkMonitor {
   // By default, iOS probes a Google server.
   NetInfo.configure({ reachabilityUrl: `${serverUrl}/health`, reachabilityMethod: 'GET' });
   return {
-    getStatus: async () => toNetworkStatus(await NetInfo.fetch()),
+    // `fetch` returns the last event that JavaScript received, which is stale after a suspension.
+    getStatus: async () => toNetworkStatus(await NetInfo.refresh()),
     subscribe: (listener) => NetInfo.addEventListener((state) => listener(toNetworkStatus(state))),
   };
 }

@@ -2,7 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
 import { createPhoneNetwork } from '@/src/device/phone/phoneNetwork';
 
-jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), fetch: jest.fn() }));
+jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), refresh: jest.fn() }));
 
 const wifi = {
   type: 'wifi',
@@ -28,7 +28,7 @@ it.each([
   ['mobile data', { ...wifi, type: 'cellular', details }, true, false],
   ['no connection', { type: 'none', isConnected: false, details: null }, false, false],
 ])('classifies %s', async (_name, state, isOnline, isUnmetered) => {
-  jest.mocked(NetInfo.fetch).mockResolvedValue(state as NetInfoState);
+  jest.mocked(NetInfo.refresh).mockResolvedValue(state as NetInfoState);
   expect(await createPhoneNetwork('https://api.example').getStatus()).toEqual({
     isOnline,
     isUnmetered,
