@@ -106,7 +106,7 @@ export function createFakePhotoLibrary(backend: PhoneBackend): PhotoLibrary {
     async createThumbnail({ video, timeSec, destinationPath }) {
       const file =
         video.kind === 'remote'
-          ? await backend.downloadFile({ url: video.url, destinationPath })
+          ? await backend.downloadFile({ url: video.url, destinationPath: 'rendition.mp4' })
           : getVideoFile(backend, video);
       if (file.width === 0) throw new VideoUnavailableError(`Cannot decode ${file.fileName}`);
       const uri = backend.getFrameUri(file, timeSec);
