@@ -1,4 +1,5 @@
-import { clampValue } from '../graphics/interpolation';
+import { clamp } from 'es-toolkit';
+
 import {
   addScaled,
   createPitchedTransform,
@@ -80,7 +81,7 @@ function solveLimb(
 
 function solveLeg(pose: Pose, torso: Transform, side: number): Skeleton['legs'][number] {
   // The rear foot of a split stance rests on its toes.
-  const heelDegrees = pose.heelAngle + clampValue(side * pose.footSplit * 110, 0, 45);
+  const heelDegrees = pose.heelAngle + clamp(side * pose.footSplit * 110, 0, 45);
   const heelRadians = (heelDegrees * Math.PI) / 180;
   const sine = Math.sin(heelRadians);
   const cosine = Math.cos(heelRadians);

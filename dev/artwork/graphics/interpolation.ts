@@ -1,16 +1,14 @@
+import { clamp } from 'es-toolkit';
+
 export type Knot = readonly [input: number, output: number];
 
-export function clampValue(value: number, minimum: number, maximum: number): number {
-  return Math.min(maximum, Math.max(minimum, value));
-}
-
 export function getSmoothstep(start: number, end: number, value: number): number {
-  const ratio = clampValue((value - start) / (end - start), 0, 1);
+  const ratio = clamp((value - start) / (end - start), 0, 1);
   return ratio * ratio * (3 - 2 * ratio);
 }
 
 export function getClampedItem<Item>(items: readonly Item[], index: number): Item {
-  const item = items[clampValue(index, 0, items.length - 1)];
+  const item = items[clamp(index, 0, items.length - 1)];
   if (item === undefined) throw new RangeError('items must not be empty');
   return item;
 }
