@@ -86,9 +86,12 @@ function createVideoPlayer() {
 
 export const video = {
   createVideoPlayer,
+  VideoView: () => null,
   clearVideoCacheAsync: async () => new Directory(Paths.cache, 'VideoCache').delete(),
 };
 
 export const image = {
-  Image: { clearDiskCache: async () => new Directory(Paths.cache, 'ImageCache').delete() },
+  Image: Object.assign(() => null, {
+    clearDiskCache: async () => new Directory(Paths.cache, 'ImageCache').delete(),
+  }),
 };
