@@ -26,13 +26,18 @@ export function ClipPreview({ clip, style, children }: ClipPreviewProps): ReactE
   const playableClip = usePlayableClipMapper()(clip);
   const controller = usePlaybackController(playableClip);
   const isScreenActive = useIsScreenActive();
-  const [isCropped, setIsCropped] = useState(isPortrait(clip));
+  const [isFramePortrait, setIsFramePortrait] = useState(true);
+  // A landscape frame would crop off the lifter's head and the bar.
+  const [isCropped = isFramePortrait && isPortrait(clip), setIsCropped] = useState<boolean>();
 
   useEffect(() => controller.setMuted(true), [controller]);
   useEffect(() => controller.setPlaying(isScreenActive), [controller, isScreenActive]);
 
   return (
-    <View style={[styles.preview, style]}>
+    <View
+      onLayout={({ nativeEvent }) => setIsFramePortrait(isPortrait(nativeEvent.layout))}
+      style={[styles.preview, style]}
+    >
       <VideoSurface
         clip={playableClip}
         controller={controller}

@@ -77,3 +77,17 @@ export function emulateFontScale(phone: Page, fontScale: number) {
     new MutationObserver(scaleNewText).observe(document.body, { childList: true, subtree: true });
   }, fontScale);
 }
+
+/** Hides two side effects of the capture itself, neither of which occurs on a phone. */
+export async function hideCaptureArtifacts(phone: Page) {
+  // Escape stands for the back button, and a key press makes a browser draw focus rings.
+  await phone.addStyleTag({ content: '* { outline: none }' });
+  // This hook of @gorhom/bottom-sheet warns when the top inset of an open sheet changes.
+  await phone.evaluate(() => {
+    const logWarning = console.warn;
+    Error.stackTraceLimit = 20;
+    console.warn = (...values) => {
+      if (!new Error().stack?.includes('useAnimatedLayout')) logWarning(...values);
+    };
+  });
+}

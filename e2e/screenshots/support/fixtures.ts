@@ -5,7 +5,7 @@ import { test as base, expect } from '@/e2e/support/fixtures';
 import { signIn } from '@/e2e/support/navigation';
 import type { ThemeName } from '@/src/theme';
 
-import { emulateFontScale, freezeVideos, setDefaultTheme } from './emulation';
+import { emulateFontScale, freezeVideos, hideCaptureArtifacts, setDefaultTheme } from './emulation';
 
 const READ_RECEIPT_URL_PATTERN = /\/(clips\/[^/]+\/view|notifications\/read)$/;
 
@@ -25,8 +25,7 @@ export const test = base.extend<DisplayOptions & Fixtures>({
   openPhone: ({ openPhone, themeName, fontScale }, provide) =>
     provide(async (credentials) => {
       const phone = await openPhone();
-      // Escape stands for the back button, and a key press makes a browser draw focus rings.
-      await phone.addStyleTag({ content: '* { outline: none }' });
+      await hideCaptureArtifacts(phone);
       await freezeVideos(phone);
       await setDefaultTheme(phone, themeName);
       if (fontScale !== 1) await emulateFontScale(phone, fontScale);
