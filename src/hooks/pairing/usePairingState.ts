@@ -9,6 +9,7 @@ import {
   type PairingEvent,
   type PairingState,
 } from '@/src/services/pairing/pairingState';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 
 /** One second more than the server waits for the other phone's bump. */
 const SEARCH_TIMEOUT_MS = 6000;
@@ -21,12 +22,10 @@ export function usePairingState(): [PairingState, Dispatch<PairingEvent>] {
   const friendship = useFriendships().data?.find(({ id }) => id === pairing?.friendshipId);
   const isPaired = friendship?.status === 'active';
 
-  useEffect(() => {
-    const unsubscribeFunctions = PAIRING_MESSAGE_TYPES.map((type) =>
-      realtime.subscribe(type, dispatch),
-    );
-    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
-  }, [realtime]);
+  useEffect(
+    () => combineCleanups(PAIRING_MESSAGE_TYPES.map((type) => realtime.subscribe(type, dispatch))),
+    [realtime],
+  );
 
   useEffect(() => {
     if (state.phase !== 'searching' && !pairing) return;

@@ -5,15 +5,16 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { PlaybackController } from '@/src/services/playback/playbackController';
 import type { PlaybackState, Timeline, TimelineState } from '@/src/services/playback/playbackState';
 import { computeAlignment } from '@/src/utils/alignment';
+import { combineCleanups } from '@/src/utils/combineCleanups';
 import { clampToRange, getAdjacentFrameTime } from '@/src/utils/playback';
 
 /** Reading a player's position blocks on the main thread on Android, so it is done sparingly. */
 const DRIFT_CHECK_INTERVAL_MS = 150;
 const DRIFT_TOLERANCE_SEC = 0.02;
 const HELD_DRIFT_TOLERANCE_SEC = 0.05;
-/** Smaller drift is removed by a change of speed over `CATCH_UP_SEC`, because a seek stutters. */
+/** Smaller drift is removed by a change of speed over `CORRECTION_DURATION_SEC`, because a seek stutters. */
 const DRIFT_SEEK_THRESHOLD_SEC = 0.5;
-const CATCH_UP_SEC = 0.3;
+const CORRECTION_DURATION_SEC = 0.3;
 
 interface ComparisonState extends TimelineState {
   /** How much further into its clip the follower is than the leader. */
@@ -63,7 +64,7 @@ export function createComparisonController(
     store.setState({ positionSec });
   }
 
-  function restart(): void {
+  function seekToStart(): void {
     seekTo(store.getState().range.startSec);
   }
 
@@ -79,7 +80,7 @@ export function createComparisonController(
 
   function resetAlignment(): void {
     setOffset(0);
-    restart();
+    seekToStart();
   }
 
   /**
@@ -117,7 +118,8 @@ export function createComparisonController(
   function correctDrift(): void {
     const driftSec = measureDrift();
     if (Math.abs(driftSec) > DRIFT_SEEK_THRESHOLD_SEC) return seekTo(leader.player.currentTime);
-    const correction = Math.abs(driftSec) > DRIFT_TOLERANCE_SEC ? driftSec / CATCH_UP_SEC : 0;
+    const correction =
+      Math.abs(driftSec) > DRIFT_TOLERANCE_SEC ? driftSec / CORRECTION_DURATION_SEC : 0;
     follower.setRate(clamp(settings.rate - correction, settings.rate * 0.5, settings.rate * 1.5));
   }
   const throttledCorrectDrift = throttle(correctDrift, DRIFT_CHECK_INTERVAL_MS, {
@@ -127,14 +129,14 @@ export function createComparisonController(
   function handleTimeUpdate({ currentTime }: TimeUpdateEventPayload): void {
     if (!settings.isPlaying || !areBothReady()) return;
     const { range } = store.getState();
-    if (currentTime >= range.endSec) return restart();
+    if (currentTime >= range.endSec) return seekToStart();
     store.setState({ positionSec: clampToRange(currentTime, range) });
     throttledCorrectDrift();
   }
 
   function handleStateChange(state: PlaybackState, previousState: PlaybackState): void {
     if (state.range !== previousState.range) resetAlignment();
-    else if (state.hasEnded && !previousState.hasEnded) restart();
+    else if (state.hasEnded && !previousState.hasEnded) seekToStart();
     if (isWaiting(state) === isWaiting(previousState)) return;
     if (areBothReady()) isRepositioning = false;
     applyPlaying();
@@ -147,14 +149,11 @@ export function createComparisonController(
     controllers.forEach((controller) => controller.setMuted(true));
     resetAlignment();
     const timeSubscription = leader.player.addListener('timeUpdate', handleTimeUpdate);
-    const unsubscribers = controllers.map((controller) =>
-      controller.store.subscribe(handleStateChange),
-    );
-    return () => {
-      timeSubscription.remove();
-      unsubscribers.forEach((unsubscribe) => unsubscribe());
-      throttledCorrectDrift.cancel();
-    };
+    return combineCleanups([
+      () => timeSubscription.remove(),
+      ...controllers.map((controller) => controller.store.subscribe(handleStateChange)),
+      throttledCorrectDrift.cancel,
+    ]);
   }
 
   return {
