@@ -10,7 +10,7 @@ import deadliftImage from '@/assets/sign-in/deadlift.jpg';
 import squatImage from '@/assets/sign-in/squat.jpg';
 import { PersonalRecordBadge } from '@/components/clips/PersonalRecordBadge';
 import { createStyles } from '@/components/ui/createStyles';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { radii, shadows, spacing } from '@/src/theme';
 
 const MIN_ARTWORK_HEIGHT = 120;
@@ -41,7 +41,7 @@ export function SignInHeader(): ReactElement {
       </View>
       <View style={styles.brand}>
         <Image aria-hidden source={logoImage} style={styles.logo} />
-        <Text role="heading" variant="display" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="display">
           {t('appName')}
         </Text>
       </View>

@@ -49,7 +49,7 @@ export function CollectionCard({ collection }: { collection: CollectionSummary }
           ))}
         </View>
         <View style={styles.text}>
-          <Text variant="row" numberOfLines={1}>
+          <Text variant="row" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color="textMuted">

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/ui/IconTile';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { spacing } from '@/src/theme';
 import type { IconName } from '@/src/types/icons';
 
@@ -17,7 +17,7 @@ export function FormHeading({ icon, title, message }: FormHeadingProps): ReactEl
     <View style={styles.heading}>
       {icon && <IconTile icon={icon} size={56} />}
       <View style={styles.text}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text role="heading" variant="title">
           {title}
         </Text>
         <Text variant="bodyLarge" color="textMuted">

@@ -34,7 +34,7 @@ function ExerciseRow({ exercise }: { exercise: ExerciseSummary }): ReactElement 
       <Card style={styles.card}>
         <ClipThumbnail clip={exercise.bestClip} style={styles.thumbnail} />
         <View style={styles.text}>
-          <Text variant="row" numberOfLines={1}>
+          <Text variant="row" numberOfLines={2}>
             {exercise.name}
           </Text>
           {bestLoad && (

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { IconButton } from '@/components/ui/IconButton';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { useIs24HourClock } from '@/src/hooks/settings/useReminder';
 import { radii, spacing } from '@/src/theme';
 import { formatReminderTime, shiftReminderTime } from '@/src/utils/reminderTime';
@@ -49,7 +49,7 @@ function TimeStepper({
         onPress={() => shiftTime(stepMinutes)}
       />
       <View accessible aria-label={`${label}, ${text}`} aria-live="polite" style={styles.value}>
-        <Text variant="display" align="center" isTabular maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="display" align="center" isTabular>
           {text}
         </Text>
       </View>

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NumberField } from '@/components/ui/NumberField';
 import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { ClipFormControl } from '@/src/hooks/tags/useClipForm';
 import { sizes, spacing } from '@/src/theme';
 import type { WeightUnit } from '@/src/types/library';
@@ -28,15 +28,16 @@ function UnitToggle({ unit, onChange }: UnitToggleProps): ReactElement {
       style={styles.unitToggle}
       onPress={() => onChange(otherUnit)}
     >
-      <Text variant="label" color={unit === 'kg' ? 'accent' : 'textMuted'}>
-        kg
-      </Text>
-      <Text variant="label" color="textMuted">
-        /
-      </Text>
-      <Text variant="label" color={unit === 'lb' ? 'accent' : 'textMuted'}>
-        lb
-      </Text>
+      {['kg', '/', 'lb'].map((text) => (
+        <Text
+          key={text}
+          variant="label"
+          color={text === unit ? 'accent' : 'textMuted'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {text}
+        </Text>
+      ))}
     </Pressable>
   );
 }

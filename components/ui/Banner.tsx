@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
+import { NoticeContent } from '@/components/ui/NoticeContent';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { applyOpacity, radii, spacing, tones } from '@/src/theme';
 
@@ -47,15 +46,11 @@ export function Banner({
       ]}
     >
       <Icon name={icon} style={{ color: foreground }} />
-      <View style={styles.text}>
-        <Text weight="semibold">{title}</Text>
-        {message ? (
-          <Text variant="caption" color="textMuted">
-            {message}
-          </Text>
-        ) : null}
-      </View>
-      {action && <TextButton {...action} color={ACTION_COLORS[tone]} style={styles.action} />}
+      <NoticeContent
+        title={title}
+        message={message}
+        action={action && { ...action, color: ACTION_COLORS[tone] }}
+      />
     </View>
   );
 }
@@ -69,6 +64,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     borderWidth: 1,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
-  action: { maxWidth: '40%' },
 });

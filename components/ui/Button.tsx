@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pressable, type PressableProps } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useTheme } from '@/components/ui/ThemeProvider';
 import { radii, sizes, spacing, type ColorName } from '@/src/theme';
 
@@ -59,6 +59,7 @@ export function Button({
         weight="bold"
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={size === 'pill' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={size === 'large' ? styles.largeLabel : styles.label}
       >
         {label}

@@ -33,7 +33,7 @@ export function Field({
   return (
     <View style={[styles.field, style]}>
       {!isLabelHidden && (
-        <View style={[styles.labelRow, Boolean(labelAccessory) && styles.accessoryRow]}>
+        <View style={styles.labelRow}>
           <Text variant="label" color="textMuted" style={styles.label}>
             {label}
             {hint ? <Text variant="caption" color="textMuted">{` · ${hint}`}</Text> : null}
@@ -53,12 +53,13 @@ export function Field({
 
 const styles = StyleSheet.create({
   field: { gap: spacing.sm },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  // Fits a full touch target without making the row look taller than a plain label.
-  accessoryRow: {
-    minHeight: sizes.touchTarget,
+  // Fits an accessory's full touch target without making the row look taller than its label.
+  labelRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     marginVertical: -LABEL_OVERLAP,
     pointerEvents: 'box-none',
   },
-  label: { flex: 1 },
+  label: { flex: 1, marginVertical: LABEL_OVERLAP },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { sizes, spacing } from '@/src/theme';
 
 interface LargeTitleHeaderProps {
@@ -13,7 +13,7 @@ interface LargeTitleHeaderProps {
 export function LargeTitleHeader({ title, trailing }: LargeTitleHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+      <Text role="heading" variant="title">
         {title}
       </Text>
       <View style={styles.trailing}>{trailing}</View>

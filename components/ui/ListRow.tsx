@@ -73,9 +73,11 @@ export function ListRow({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  // With large text, a wide trailing control wraps below the title.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 204,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
@@ -92,6 +94,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    paddingVertical: 6,
     paddingRight: spacing.lg,
   },
 }));

@@ -32,12 +32,12 @@ export function SectionHeader({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <Text variant="caption" color="textMuted" numberOfLines={isSingleLine ? 1 : undefined}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -45,9 +45,12 @@ export function SectionHeader({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  text: { flex: 1 },
+  // With large text, wide trailing controls wrap below the title.
+  text: { flexGrow: 1, flexBasis: 180 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

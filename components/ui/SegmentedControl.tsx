@@ -4,7 +4,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { createStyles } from '@/components/ui/createStyles';
 import { playSelectionHaptic } from '@/components/ui/haptics';
 import { Pressable } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/src/theme';
 
 const TRACK_PADDING = 3;
@@ -47,7 +47,12 @@ export function SegmentedControl<Value extends string>({
             }}
             style={[styles.segment, isSelected && styles[variant]]}
           >
-            <Text weight="semibold" align="center" color={isSelected ? selectedColor : 'textMuted'}>
+            <Text
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              weight="semibold"
+              align="center"
+              color={isSelected ? selectedColor : 'textMuted'}
+            >
               {option.label}
             </Text>
           </Pressable>

@@ -12,7 +12,7 @@ import {
   useRef,
   type ReactElement,
 } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { confirmDiscard } from '@/components/ui/confirmDiscard';
@@ -47,6 +47,7 @@ function OpenSheet({
   ...contentProps
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const insets = useSafeAreaInsets();
+  const maxHeight = useWindowDimensions().height - insets.top - spacing.sm;
   const navigation = useContext(NavigationContext);
   const modalRef = useRef<BottomSheetModal>(null);
   // Null after unmounting, because the portal's copy lives on until its exit animation ends.
@@ -96,7 +97,8 @@ function OpenSheet({
       accessibilityRole={null}
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + spacing.sm}
+      topInset={insets.top}
+      maxDynamicContentSize={maxHeight}
       animationConfigs={ANIMATION_CONFIG}
       activeOffsetY={DRAG_ACTIVATION_RANGE}
       enablePanDownToClose={!hasUnsavedChanges}

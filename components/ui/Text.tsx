@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import {
   StyleSheet,
@@ -17,8 +18,21 @@ import {
 
 /** WCAG's 200% text size. */
 export const MAX_FONT_SCALE = 2;
+/** The limit for a notice or a text button, which must leave room for the content beside it. */
+export const INLINE_FONT_SCALE = 1.5;
 /** The limit for text in a frame that cannot grow, such as a tile or a calendar cell. */
 export const COMPACT_FONT_SCALE = 1.25;
+
+/** As in the system's own text styles, a large variant grows less than body text. */
+const MAX_SCALED_FONT_SIZE = 32;
+
+function getMaxFontScale(variant: TextVariant): number {
+  return clamp(
+    MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
+    COMPACT_FONT_SCALE,
+    MAX_FONT_SCALE,
+  );
+}
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -41,7 +55,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         typography[variant],

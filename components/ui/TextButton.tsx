@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pressable, type PressableProps } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { INLINE_FONT_SCALE, Text } from '@/components/ui/Text';
 import { sizes, spacing, type ColorName, type TextVariant } from '@/src/theme';
 
 interface TextButtonProps extends Omit<PressableProps, 'children'> {
@@ -25,7 +25,13 @@ export function TextButton({
   return (
     <Pressable aria-label={label} {...pressableProps} style={[styles.button, style]}>
       {icon && <Icon name={icon} size={16} color={color} />}
-      <Text variant={textVariant} weight="semibold" color={color} style={styles.label}>
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={INLINE_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

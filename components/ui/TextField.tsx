@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Input, type InputProps } from '@/components/ui/Input';
 import { InputFrame } from '@/components/ui/InputFrame';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { spacing } from '@/src/theme';
 import { countCodePoints } from '@/src/utils/normalizeText';
 
@@ -25,6 +25,7 @@ function CharacterCounter({ text, limit }: { text: string; limit: number }): Rea
       variant="label"
       color={count > limit ? 'danger' : 'textMuted'}
       isTabular
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
     >{`${count}/${limit}`}</Text>
   );
 }

@@ -8,8 +8,7 @@ import { useStore } from 'zustand';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
+import { NoticeContent } from '@/components/ui/NoticeContent';
 import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { dismissToast, toastStore, type ToastOptions } from '@/src/store/toastStore';
 import { motion, radii, shadows, sizes, spacing } from '@/src/theme';
@@ -46,6 +45,11 @@ function Toast({ title, message, tone = 'info', action }: ToastOptions): ReactEl
     return () => clearTimeout(timer);
   }, [durationMs]);
 
+  function runAction(): void {
+    dismissToast();
+    action?.onPress();
+  }
+
   return (
     <Animated.View
       role="status"
@@ -53,24 +57,12 @@ function Toast({ title, message, tone = 'info', action }: ToastOptions): ReactEl
       exiting={FadeOutUp.duration(motion.normalMs)}
       style={styles.toast}
     >
-      <Icon {...TONE_ICONS[tone]} />
-      <View style={styles.text}>
-        <Text weight="bold">{title}</Text>
-        {message ? (
-          <Text variant="caption" color="textMuted">
-            {message}
-          </Text>
-        ) : null}
-      </View>
-      {action && (
-        <TextButton
-          label={action.label}
-          onPress={() => {
-            dismissToast();
-            action.onPress();
-          }}
-        />
-      )}
+      <Icon {...TONE_ICONS[tone]} style={styles.icon} />
+      <NoticeContent
+        title={title}
+        message={message}
+        action={action && { ...action, onPress: runAction }}
+      />
       <IconButton
         icon="close"
         iconSize={18}
@@ -92,6 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
+    minHeight: 54,
     paddingLeft: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
@@ -99,5 +92,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.raised,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.lg },
+  icon: { marginRight: spacing.md },
 }));

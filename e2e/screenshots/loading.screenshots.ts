@@ -29,9 +29,10 @@ function createLoadCapture(phone: Page, setFaultMode: SetFaultMode) {
   };
 }
 
-test('screens that read the library', async ({ phone, user }) => {
+test('screens that read the library', async ({ openPhone, user }) => {
   await createLongestContent(user);
-  await expect(phone.getByText('Recent sessions')).toBeVisible();
+  const phone = await openPhone(user);
+  await expect(phone.getByRole('button', { name: '1 clip' }).locator('img')).toBeVisible();
   await setPhoneState(phone, { photoAccess: 'full' });
   const captureLoad = createLoadCapture(phone, await interceptDatabaseReads(phone));
 
