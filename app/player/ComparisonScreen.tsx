@@ -12,6 +12,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { Screen } from '@/components/ui/Screen';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useComparisonClips, type ComparisonRole } from '@/src/hooks/comparison/useComparisonClips';
 import type { RootScreenProps } from '@/src/types/navigation';
 
@@ -29,31 +30,18 @@ export function ComparisonScreen({
   const { subject, reference } = query.data ?? {};
   const commonTag = subject?.tags.find(({ id }) => reference?.tags.some((tag) => tag.id === id));
 
-  function renderContent(): ReactElement {
+  function renderPlaceholder(): ReactElement {
     if (query.isPending) return <EditorSkeleton />;
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
     if (!subject) return <ClipNotFound onClose={navigation.goBack} />;
-    if (!reference) {
-      return (
-        <EmptyState
-          icon="git-compare"
-          title={t('comparison.empty.title')}
-          message={t('comparison.empty.message')}
-        >
-          <Button
-            label={t('comparison.chooseClip')}
-            onPress={() => setRoleToReplace('reference')}
-          />
-        </EmptyState>
-      );
-    }
     return (
-      <ComparisonPlayer
-        clips={{ subject, reference }}
-        isSwapped={isSwapped}
-        isSuspended={roleToReplace !== null}
-        onReplace={setRoleToReplace}
-      />
+      <EmptyState
+        icon="git-compare"
+        title={t('comparison.empty.title')}
+        message={t('comparison.empty.message')}
+      >
+        <Button label={t('comparison.chooseClip')} onPress={() => setRoleToReplace('reference')} />
+      </EmptyState>
     );
   }
 
@@ -80,7 +68,18 @@ export function ComparisonScreen({
   return (
     <>
       <View aria-hidden={roleToReplace !== null} style={styles.screen}>
-        <Screen header={header}>{renderContent()}</Screen>
+        {subject && reference ? (
+          <Screen header={header}>
+            <ComparisonPlayer
+              clips={{ subject, reference }}
+              isSwapped={isSwapped}
+              isSuspended={roleToReplace !== null}
+              onReplace={setRoleToReplace}
+            />
+          </Screen>
+        ) : (
+          <ScrollScreen header={header}>{renderPlaceholder()}</ScrollScreen>
+        )}
       </View>
       {roleToReplace && (
         <ComparisonClipPicker

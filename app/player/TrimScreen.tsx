@@ -6,7 +6,7 @@ import { EditorSkeleton } from '@/components/player/EditorSkeleton';
 import { TrimEditor } from '@/components/trim/TrimEditor';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
-import { Screen } from '@/components/ui/Screen';
+import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useClip } from '@/src/hooks/useClip';
 import type { RootScreenProps } from '@/src/types/navigation';
 
@@ -16,10 +16,10 @@ export function TrimScreen({ navigation, route }: RootScreenProps<'Trim'>): Reac
 
   if (clip) return <TrimEditor clip={clip} onClose={navigation.goBack} />;
   return (
-    <Screen header={<NavigationHeader title={t('trim.title')} onClose={navigation.goBack} />}>
+    <ScrollScreen header={<NavigationHeader title={t('trim.title')} onClose={navigation.goBack} />}>
       {status === 'pending' && <EditorSkeleton />}
       {status === 'error' && <ErrorState onRetry={refetch} />}
       {status === 'success' && <ClipNotFound onClose={navigation.goBack} />}
-    </Screen>
+    </ScrollScreen>
   );
 }

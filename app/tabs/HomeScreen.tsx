@@ -30,7 +30,7 @@ export function HomeScreen(): ReactElement {
   const { isRestoring } = useStore(useAccountServices().sync.statusStore);
   useFeedPolling();
 
-  const areFriendshipsSettled = friendships.isFetched || friendships.isPaused;
+  const areFriendshipsSettled = friendships.data !== undefined || friendships.isPaused;
   if (isLibraryEmpty && !isRestoring && !hasFriends && areFriendshipsSettled) {
     return (
       <Screen header={<HomeHeader />}>

@@ -74,7 +74,12 @@ function AlignmentRow({ label, controller }: ComparisonSide): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.rowLabel}>
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text
+          variant="label"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {label}
         </Text>
         <Timecode timeline={controller} value="elapsed" isPrecise color="textMuted" align="left" />

@@ -78,17 +78,23 @@ export function UnavailableNotice({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The padding clears the side bar and the caption.
+  // The padding clears the header, the side bar and the caption.
   container: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
     paddingHorizontal: 68,
-    paddingBottom: 80,
+    paddingTop: 64,
+    paddingBottom: 220,
     pointerEvents: 'box-none',
   },
-  compactContainer: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingBottom: 0 },
+  compactContainer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+    paddingTop: 0,
+    paddingBottom: 0,
+  },
   message: { alignItems: 'center', gap: spacing.sm, pointerEvents: 'none' },
   circle: {
     width: 88,

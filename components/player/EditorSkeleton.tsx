@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
-import { radii, sizes, spacing } from '@/src/theme';
+import { radii, spacing } from '@/src/theme';
 
 /** A video frame above its controls, as on the trim and comparison screens. */
 export function EditorSkeleton(): ReactElement {
@@ -17,6 +17,6 @@ export function EditorSkeleton(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, gap: spacing.lg, padding: sizes.screenPadding, paddingTop: 0 },
+  container: { flex: 1, gap: spacing.lg },
   video: { flex: 1 },
 });

@@ -31,7 +31,7 @@ export function StatusPill({
     <View style={styles.pill}>
       {icon && <Icon name={icon} size={16} color={iconColor} />}
       <View style={styles.content}>
-        <OverlayText variant="label" numberOfLines={4} isTabular={progress !== null}>
+        <OverlayText variant="label" numberOfLines={0} isTabular={progress !== null}>
           {text}
         </OverlayText>
         {progress !== null && <ProgressBar label={text} progress={progress} style={styles.bar} />}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Pressable, type PressableProps } from '@/components/ui/Pressable';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { radii, sizes, spacing } from '@/src/theme';
 
 export const CHIP_HEIGHT = 36;
@@ -43,6 +43,7 @@ export function Chip({
         weight={isSelected ? 'bold' : 'medium'}
         color={color}
         numberOfLines={1}
+        maxFontSizeMultiplier={variant === 'action' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

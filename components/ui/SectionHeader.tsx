@@ -20,19 +20,20 @@ export function SectionHeader({
   trailing,
   style,
 }: SectionHeaderProps): ReactElement {
+  const lineCount = isSingleLine ? 1 : 2;
   return (
     <View style={[styles.header, style]}>
       <View style={styles.text}>
         <Text
           role="heading"
           variant="section"
-          numberOfLines={isSingleLine ? 1 : undefined}
+          numberOfLines={lineCount}
           adjustsFontSizeToFit={isSingleLine}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" numberOfLines={isSingleLine ? 1 : undefined}>
+          <Text variant="caption" color="textMuted" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -53,6 +53,11 @@ test('pairing methods', async ({ phone }, { parallelIndex }) => {
   await captureState(phone, 'code-rejected', 'That code is wrong');
   await pressButton(phone, 'Close');
 
+  await setPhoneState(phone, { position: { ...position, accuracyM: 900 } });
+  await pressButton(phone, 'Tap phones');
+  await captureState(phone, 'bump-imprecise', 'Weak location');
+  await pressButton(phone, 'Close');
+
   await setPhoneState(phone, { locationPermission: 'denied' });
   await pressButton(phone, 'Tap phones');
   await captureState(phone, 'location-denied', 'Expires in');
@@ -78,6 +83,12 @@ test('successful pairing', async ({ phone }) => {
   await peer.api.POST('/friendships/{id}/confirm', friendshipParams);
   await captureState(phone, 'paired', 'is in your crew');
   await pressButton(phone, 'Done');
+  await expect(phone.getByRole('dialog')).toHaveCount(0);
+  await pressButton(phone, 'Use a code');
+  const { code } = unwrapResponse(await peer.api.POST('/pairing-codes'));
+  await phone.getByLabel('Your friend’s code').fill(code);
+  await captureState(phone, 'already-friends', 'already');
+  await pressButton(phone, 'Close');
 
   await pressFirstButton(phone, /^Maximiliana/);
   await captureState(phone, 'profile-empty', 'Nothing shared yet');

@@ -65,6 +65,8 @@ test('screens that call the server', async ({ openPhone, user }) => {
   await openTab(phone, 'Library');
   await captureState(phone, 'library-restoring', 'Restoring your library');
   await openTab(phone, 'Home');
+  await setFaultMode('failing');
+  await captureState(phone, 'home-error', phone.getByRole('button', { name: 'Try again' }));
   await captureLoad('activity', () => pressButton(phone, 'Activity'));
   await pressButton(phone, 'Back');
   await captureLoad('friends', () => pressButton(phone, 'Crew'));
