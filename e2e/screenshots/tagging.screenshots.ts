@@ -5,7 +5,7 @@ import { pressButton } from '@/e2e/support/library';
 import { openClip } from '@/e2e/support/player';
 
 import { pressFirstButton } from './support/actions';
-import { captureDialog, captureState } from './support/capture';
+import { captureState } from './support/capture';
 import { disableLongTimers } from './support/emulation';
 import { test } from './support/fixtures';
 import { LONGEST } from './support/longestContent';
