@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
     minHeight: sizes.touchTarget,
