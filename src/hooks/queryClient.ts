@@ -29,8 +29,8 @@ export function createQueryClient(crashReporter: CrashReporter): QueryClient {
     queryCache: new QueryCache({ onError: (error) => reportUnexpectedError(crashReporter, error) }),
     mutationCache: new MutationCache({
       onError(error, _variables, _result, mutation) {
-        if (mutation.meta?.handlesError) return;
         reportUnexpectedError(crashReporter, error);
+        if (mutation.meta?.handlesError) return;
         showToast({ title: getErrorMessage(error), tone: 'error' });
       },
     }),

@@ -1,8 +1,12 @@
 import { ApiError, NetworkError } from '@/src/api/errors';
+import { DuplicateTagNameError } from '@/src/db/repositories/tagRepository';
 import type { CrashReporter } from '@/src/device/crashReporter';
+import { StorageFullError } from '@/src/device/errors';
 
-/** Reports `error` unless it is a failed request, which the app retries or shows to the user. */
+/** The app retries these or explains them to the user; they indicate no defect. */
+const EXPECTED_ERROR_TYPES = [ApiError, NetworkError, DuplicateTagNameError, StorageFullError];
+
 export function reportUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
-  if (error instanceof ApiError || error instanceof NetworkError) return;
+  if (EXPECTED_ERROR_TYPES.some((errorType) => error instanceof errorType)) return;
   crashReporter.reportError(error);
 }

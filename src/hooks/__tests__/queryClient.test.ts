@@ -1,4 +1,4 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { MutationObserver, QueryObserver } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
 
 import { insertTestClip } from '@/src/db/__tests__/support/clipFactory';
@@ -37,4 +37,17 @@ test('a write during the fetch of a disabled query leaves that query invalidated
 
   await waitFor(() => expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(true));
   unsubscribe();
+});
+
+test('a mutation that shows its own errors still reports an unexpected one', async () => {
+  const reportError = jest.fn();
+  const observer = new MutationObserver(createQueryClient({ reportError }), {
+    mutationFn: () => Promise.reject(new Error('Constraint failed')),
+    meta: { handlesError: true },
+    gcTime: Infinity,
+  });
+
+  await expect(observer.mutate()).rejects.toThrow();
+
+  expect(reportError.mock.calls).toEqual([[new Error('Constraint failed')]]);
 });

@@ -7,7 +7,6 @@ import type { Schemas } from '@/src/api/types';
 import { useIsScreenActive } from '@/src/hooks/playback/useIsScreenActive';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAccountServices } from '@/src/hooks/useServices';
-import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
 import { restartQueries } from '@/src/services/social/contentCache';
 import { socialKeys } from '@/src/services/social/queryKeys';
 
@@ -36,7 +35,7 @@ export function useUnreadNotificationIds(): string[] {
  * unread since it mounted, so that their rows stay highlighted.
  */
 export function useMarkNotificationsRead(): string[] {
-  const { api, crashReporter } = useAccountServices();
+  const { api } = useAccountServices();
   const queryClient = useQueryClient();
   const isScreenActive = useIsScreenActive();
   const isOnline = useIsOnline();
@@ -47,7 +46,6 @@ export function useMarkNotificationsRead(): string[] {
       unwrapResponse(await api.POST('/notifications/read', { body: { ids } })),
     onSuccess: () => restartQueries(queryClient, socialKeys.notifications),
     // A failure only leaves the badge on until the next visit.
-    onError: (error) => reportUnexpectedError(crashReporter, error),
     meta: { handlesError: true },
   });
 

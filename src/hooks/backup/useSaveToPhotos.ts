@@ -6,7 +6,6 @@ import { canReadAssets } from '@/src/device/photoLibrary';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { saveToPhotos } from '@/src/services/backup/saveToPhotos';
 import { getErrorMessage } from '@/src/services/getErrorMessage';
-import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
 import { showToast } from '@/src/store/toastStore';
 import type { Clip } from '@/src/types/library';
 
@@ -46,7 +45,6 @@ export function useSaveToPhotos(
     meta: { handlesError: true },
     onError(error) {
       const isStorageFull = error instanceof StorageFullError;
-      if (!isStorageFull) reportUnexpectedError(services.crashReporter, error);
       const message = isStorageFull ? t('failure.device_storage_full') : getErrorMessage(error);
       showToast({ title: t('save.failed'), message, tone: 'error' });
     },

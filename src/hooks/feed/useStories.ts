@@ -5,7 +5,6 @@ import { unwrapResponse } from '@/src/api/client';
 import { useCurrentTime } from '@/src/hooks/useCurrentTime';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useAccountServices } from '@/src/hooks/useServices';
-import { reportUnexpectedError } from '@/src/services/reportUnexpectedError';
 import { removeCachedStoryClip } from '@/src/services/social/contentCache';
 import { socialKeys } from '@/src/services/social/queryKeys';
 import { omitExpiredStories } from '@/src/services/social/stories';
@@ -41,7 +40,7 @@ export function useStorySnapshot(): Story[] {
 
 /** Marks `clipId` as seen. Offline, the clip cannot stream, so it stays unseen. */
 export function useMarkClipViewed(clipId: string | undefined): void {
-  const { api, crashReporter } = useAccountServices();
+  const { api } = useAccountServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isUnseen = useStories().some(({ clips }) => clips.some(({ id }) => id === clipId));
@@ -50,7 +49,6 @@ export function useMarkClipViewed(clipId: string | undefined): void {
       unwrapResponse(await api.PUT('/clips/{id}/view', { params: { path: { id } } })),
     onSuccess: (_result, id) => removeCachedStoryClip(queryClient, id),
     // A failure only leaves the story unseen, which does not justify a toast over the video.
-    onError: (error) => reportUnexpectedError(crashReporter, error),
     meta: { handlesError: true },
   });
 
