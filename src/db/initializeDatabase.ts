@@ -9,6 +9,8 @@ const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA foreign_keys = ON;
   PRAGMA temp_store = MEMORY;
+  -- In KiB. Joins by random clip id overflow the default of 2,000 in a large library.
+  PRAGMA cache_size = -16000;
 `;
 
 export function configureConnection(driver: SqliteDriver): Promise<void> {
