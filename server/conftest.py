@@ -22,7 +22,9 @@ class OnCommitAPIClient(APIClient):
 
 
 @pytest.fixture(autouse=True)
-def isolate_state(settings, tmp_path):
+def isolate_state(settings, tmp_path, monkeypatch):
+    # Under a simulated clock, other processes' work directories look abandoned, and vice versa.
+    monkeypatch.setattr("tempfile.tempdir", str(tmp_path))
     settings.DEV_DATA_DIRECTORY = tmp_path / "data"
     # Assigning STORAGES makes Django discard its cached storage instances.
     settings.STORAGES = {**settings.STORAGES}
