@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { useAuthStatus } from '@/src/hooks/auth/useAuthStatus';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { getErrorMessage } from '@/src/services/getErrorMessage';
 
@@ -12,10 +13,11 @@ interface QueryPlaceholderProps {
   skeleton: ReactNode;
 }
 
-/** The offline, error or loading state of a server query that has no data yet. */
+/** The offline, signed-out, error or loading state of a server query that has no data yet. */
 export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps): ReactNode {
   const { t } = useTranslation('feed');
   const isOnline = useIsOnline();
+  const hasValidTokens = useAuthStatus() === 'signedIn';
 
   if (!isOnline) {
     return (
@@ -27,6 +29,9 @@ export function QueryPlaceholder({ query, skeleton }: QueryPlaceholderProps): Re
         message={t('offline.message')}
       />
     );
+  }
+  if (!hasValidTokens) {
+    return <EmptyState isCompact icon="lock-closed" tone="neutral" title={t('signedOut')} />;
   }
   if (query.error) {
     return <ErrorState isCompact message={getErrorMessage(query.error)} onRetry={query.refetch} />;

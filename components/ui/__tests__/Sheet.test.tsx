@@ -1,4 +1,5 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
@@ -6,13 +7,15 @@ import { DialogHost } from '@/components/ui/DialogHost';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 
-async function renderSheet({ hasUnsavedChanges = false } = {}) {
+async function renderSheet({ hasUnsavedChanges = false, navigation = undefined } = {}) {
   const onClose = jest.fn();
   render(
     <BottomSheetModalProvider>
-      <Sheet isOpen title="Clip details" hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
-        <Text>Content</Text>
-      </Sheet>
+      <NavigationContext value={navigation}>
+        <Sheet isOpen title="Clip details" hasUnsavedChanges={hasUnsavedChanges} onClose={onClose}>
+          <Text>Content</Text>
+        </Sheet>
+      </NavigationContext>
       <DialogHost />
     </BottomSheetModalProvider>,
   );
@@ -48,4 +51,12 @@ test.each([
   await pressButton('Close');
   await pressButton(answer);
   expect(onClose).toHaveBeenCalledTimes(expectedCallCount);
+});
+
+test('leaving the screen calls onClose', async () => {
+  const navigation = { addListener: jest.fn() };
+  const onClose = await renderSheet({ navigation });
+  const [, handleBlur] = navigation.addListener.mock.lastCall;
+  handleBlur();
+  expect(onClose).toHaveBeenCalledTimes(1);
 });

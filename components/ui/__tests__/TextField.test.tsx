@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -30,4 +31,9 @@ test('a form field shows its validation error', async () => {
   render(<NameForm />);
   fireEvent.changeText(screen.getByLabelText('Name'), 'Pause Squat');
   expect(await screen.findByRole('alert')).toHaveTextContent('Too long');
+});
+
+test('an error is announced to the screen reader', () => {
+  render(<TextField label="Name" error="Enter a name." />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Enter a name.');
 });
