@@ -38,5 +38,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexBasis: 156, paddingVertical: spacing.md },
+  text: { flexGrow: 1, flexBasis: 148, paddingVertical: spacing.md },
 });

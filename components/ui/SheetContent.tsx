@@ -103,7 +103,7 @@ export function SheetContent({
           style={[
             styles.overlay,
             styles.footer,
-            { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+            { paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.lg) },
           ]}
         >
           {footer}

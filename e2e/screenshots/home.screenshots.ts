@@ -6,8 +6,9 @@ import { importVideos } from '@/e2e/support/importVideos';
 import { pressButton } from '@/e2e/support/library';
 import { openTab } from '@/e2e/support/navigation';
 
-import { pressFirstButton } from './support/actions';
+import { dismissToast, pressFirstButton } from './support/actions';
 import { captureDialog, captureState, captureWithPosters } from './support/capture';
+import { disableLongTimers } from './support/emulation';
 import { test } from './support/fixtures';
 import { createLongestContent, LONGEST } from './support/longestContent';
 
@@ -34,7 +35,7 @@ test('feed, stories and activity', async ({ demoPhone: phone }) => {
 });
 
 test('new account', async ({ phone, user }) => {
-  await captureState(phone, 'empty', 'Your lifts live here');
+  await captureState(phone, 'empty', 'Nothing uploads unless you choose');
   await pressButton(phone, 'Activity');
   await captureState(phone, 'activity-empty', 'No reactions yet');
   await pressButton(phone, 'Back');
@@ -72,9 +73,11 @@ test('longest text', async ({ phone, user }) => {
   await pressButton(phone, 'Close player');
 
   await pressButton(phone, 'Activity');
+  await disableLongTimers(phone);
   await friend.api.PUT('/clips/{id}/reaction', {
     params: { path: { id: ownClipId } },
     body: { kind: 'fire' },
   });
+  await dismissToast(phone);
   await captureState(phone, 'activity-longest', phone.getByRole('button', { name: 'reacted to' }));
 });
