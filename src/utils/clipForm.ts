@@ -39,13 +39,23 @@ export type ClipFormInput = z.input<typeof clipFormSchema>;
 /** The form after validation. */
 export type ClipFormValues = z.output<typeof clipFormSchema>;
 
-/** Shows the clip's weight in `displayUnit`. */
+/** Uses `displayUnit`, unless the converted weight would fail the form's own validation. */
+function createWeightInput(
+  { weight, weightUnit }: Clip,
+  displayUnit: WeightUnit,
+): Pick<ClipFormInput, 'weight' | 'weightUnit'> {
+  if (weight === null || weightUnit === null) return { weight: '', weightUnit: displayUnit };
+  const convertedText = String(convertWeight(weight, weightUnit, displayUnit));
+  return parseWeight(convertedText).isValid
+    ? { weight: convertedText, weightUnit: displayUnit }
+    : { weight: String(weight), weightUnit };
+}
+
 export function createClipFormInput(clip: Clip, displayUnit: WeightUnit): ClipFormInput {
-  const { weight, weightUnit, reps, note, sessionDate, isPR } = clip;
+  const { reps, note, sessionDate, isPR } = clip;
   return {
     tagIds: clip.tags.map((tag) => tag.id),
-    weight: weight && weightUnit ? String(convertWeight(weight, weightUnit, displayUnit)) : '',
-    weightUnit: displayUnit,
+    ...createWeightInput(clip, displayUnit),
     reps: String(reps ?? ''),
     note,
     sessionDate,

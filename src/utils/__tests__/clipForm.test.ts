@@ -39,6 +39,11 @@ describe('clipFormSchema', () => {
 });
 
 describe('createClipFormInput', () => {
+  test('keeps the stored unit when the converted weight exceeds the limit', () => {
+    const input = createClipFormInput(buildClip({ weight: 950, weightUnit: 'kg' }), 'lb');
+    expect(input).toMatchObject({ weight: '950', weightUnit: 'kg' });
+  });
+
   test.each([
     [100, 'kg', 'lb', '220.5'],
     [135, 'lb', 'kg', '61'],
