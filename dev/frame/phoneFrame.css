@@ -30,6 +30,7 @@
   width: 390px;
   height: 844px;
   border: 0;
+  clip-path: inset(0 round 48px);
 }
 
 /* The camera cutout and the home indicator. */
