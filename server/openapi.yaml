@@ -504,6 +504,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: syncEpoch
+        schema:
+          type: integer
+          minimum: 0
+        description: The epoch of the last pull. An outdated one gets 409 `sync_epoch_changed`.
       tags:
       - clips
       requestBody:
@@ -987,6 +993,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: syncEpoch
+        schema:
+          type: integer
+          minimum: 0
+        description: The epoch of the last pull. An outdated one gets 409 `sync_epoch_changed`.
       tags:
       - collections
       requestBody:
@@ -1634,6 +1646,12 @@ paths:
           type: string
           format: uuid
         required: true
+      - in: query
+        name: syncEpoch
+        schema:
+          type: integer
+          minimum: 0
+        description: The epoch of the last pull. An outdated one gets 409 `sync_epoch_changed`.
       tags:
       - tags
       requestBody:

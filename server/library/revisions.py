@@ -16,6 +16,7 @@ from django.db import transaction
 from django.db.models import F
 
 from accounts.models import User
+from common.errors import ApiError
 from library.models import Clip, Collection, ExerciseTag, Tombstone
 from notifications.events import send_event
 
@@ -28,6 +29,16 @@ def lock_library(owner_id: UUID) -> Iterator[None]:
     with transaction.atomic():
         # FOR NO KEY UPDATE does not block inserts that reference the user.
         User.objects.select_for_update(no_key=True).filter(id=owner_id).values("id").first()
+        yield
+
+
+@contextmanager
+def lock_library_at_epoch(owner_id: UUID, sync_epoch: int | None) -> Iterator[None]:
+    """As `lock_library`, but stops a device from recreating rows that the owner has removed."""
+    with lock_library(owner_id):
+        current_epoch = User.objects.values_list("sync_epoch", flat=True).get(id=owner_id)
+        if sync_epoch not in (None, current_epoch):
+            raise ApiError(409, "sync_epoch_changed", "Your cloud copies were removed.")
         yield
 
 

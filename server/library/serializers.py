@@ -163,3 +163,12 @@ class SyncPageSerializer(serializers.Serializer[Any]):
     cursor = serializers.IntegerField()
     hasMore = serializers.BooleanField(source="has_more")
     syncEpoch = serializers.IntegerField(source="sync_epoch")
+
+
+class EpochQuerySerializer(serializers.Serializer[Any]):
+    syncEpoch = serializers.IntegerField(
+        source="sync_epoch",
+        required=False,
+        min_value=0,
+        help_text="The epoch of the last pull. An outdated one gets 409 `sync_epoch_changed`.",
+    )

@@ -1,3 +1,4 @@
+from contextlib import AbstractContextManager
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -8,11 +9,17 @@ from rest_framework.views import APIView
 from accounts.authentication import get_request_user
 from common.validation import validate_input
 from library import serializers
+from library.revisions import lock_library_at_epoch
 from library.selectors import get_available_tag, get_owned_clip, get_owned_collection
 from library.services.clips import create_clip, delete_clip, update_clip
 from library.services.collections import create_collection, delete_collection, update_collection
 from library.services.tags import create_tag, delete_tag, rename_tag
 from library.sync import get_sync_page
+
+
+def lock_requested_epoch(request: Request) -> AbstractContextManager[None]:
+    query = validate_input(serializers.EpochQuerySerializer, request.query_params)
+    return lock_library_at_epoch(get_request_user(request).id, query.get("sync_epoch"))
 
 
 def render_tag(request: Request, tag_id: UUID, *, is_created: bool = False) -> Response:
@@ -40,12 +47,14 @@ class TagView(APIView):
 
     @extend_schema(
         operation_id="createTag",
+        parameters=[serializers.EpochQuerySerializer],
         request=serializers.TagInputSerializer,
         responses={200: serializers.TagSerializer, 201: serializers.TagSerializer},
     )
     def put(self, request: Request, id: UUID) -> Response:
         fields = validate_input(serializers.TagInputSerializer, request.data)
-        is_created = create_tag(get_request_user(request).id, id, **fields)
+        with lock_requested_epoch(request):
+            is_created = create_tag(get_request_user(request).id, id, **fields)
         return render_tag(request, id, is_created=is_created)
 
     @extend_schema(
@@ -71,12 +80,14 @@ class ClipView(APIView):
 
     @extend_schema(
         operation_id="createClip",
+        parameters=[serializers.EpochQuerySerializer],
         request=serializers.ClipCreateSerializer,
         responses={200: serializers.ClipSerializer, 201: serializers.ClipSerializer},
     )
     def put(self, request: Request, id: UUID) -> Response:
         fields = validate_input(serializers.ClipCreateSerializer, request.data)
-        is_created = create_clip(get_request_user(request).id, id, **fields)
+        with lock_requested_epoch(request):
+            is_created = create_clip(get_request_user(request).id, id, **fields)
         return render_clip(request, id, is_created=is_created)
 
     @extend_schema(
@@ -102,12 +113,14 @@ class CollectionView(APIView):
 
     @extend_schema(
         operation_id="createCollection",
+        parameters=[serializers.EpochQuerySerializer],
         request=serializers.CollectionCreateSerializer,
         responses={200: serializers.CollectionSerializer, 201: serializers.CollectionSerializer},
     )
     def put(self, request: Request, id: UUID) -> Response:
         fields = validate_input(serializers.CollectionCreateSerializer, request.data)
-        is_created = create_collection(get_request_user(request).id, id, **fields)
+        with lock_requested_epoch(request):
+            is_created = create_collection(get_request_user(request).id, id, **fields)
         return render_collection(request, id, is_created=is_created)
 
     @extend_schema(

@@ -8,6 +8,7 @@ import {
 } from '@/src/db/repositories/outboxRepository';
 import { mergeClips, mergeTags } from '@/src/db/repositories/sync/mergeRepository';
 import { applyTombstones } from '@/src/db/repositories/sync/pulledPageRepository';
+import { getSyncState } from '@/src/db/repositories/sync/syncStateRepository';
 import { deleteOrphanedFiles } from '@/src/services/library/deleteOrphanedFiles';
 import type { OutboxEntry } from '@/src/types/outbox';
 
@@ -86,10 +87,12 @@ async function discardEntry(
 
 /** Sends `entry` and applies the outcome. A transient failure rejects and keeps the entry. */
 export async function pushEntry(context: SyncContext, entry: OutboxEntry): Promise<void> {
+  const { epoch } = await getSyncState(context.database);
   try {
-    await sendMutation(context.api, entry);
+    await sendMutation(context.api, entry, epoch);
   } catch (error) {
     if (!(error instanceof ApiError) || isTransientError(error)) throw error;
+    if (error.code === 'sync_epoch_changed') return pullChanges(context);
     if (error.status === 410) return deleteLocalRow(context, entry);
     if (!error.existingId) return discardEntry(context, entry, error);
     const isResolved = await resolveDuplicate(context, entry, error.existingId);

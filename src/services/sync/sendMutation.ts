@@ -15,22 +15,29 @@ function omitUnknownDimensions<Payload extends Dimensions>({
 }
 
 /** Makes the REST call of one outbox entry. Every call is safe to repeat after a lost response. */
-export async function sendMutation(api: ApiClient, mutation: OutboxMutation): Promise<void> {
+export async function sendMutation(
+  api: ApiClient,
+  mutation: OutboxMutation,
+  syncEpoch: number | null,
+): Promise<void> {
   const { entityType, entityId, operation, payload } = mutation;
   const params = { path: { id: entityId } };
+  const createParams = { ...params, query: { syncEpoch: syncEpoch ?? undefined } };
 
   if (operation === 'delete') {
     unwrapResponse(await api.DELETE(PATHS[entityType], { params }));
   } else if (entityType === 'tag' && operation === 'create') {
-    unwrapResponse(await api.PUT(PATHS.tag, { params, body: payload }));
+    unwrapResponse(await api.PUT(PATHS.tag, { params: createParams, body: payload }));
   } else if (entityType === 'tag') {
     unwrapResponse(await api.PATCH(PATHS.tag, { params, body: payload }));
   } else if (entityType === 'clip' && operation === 'create') {
-    unwrapResponse(await api.PUT(PATHS.clip, { params, body: omitUnknownDimensions(payload) }));
+    unwrapResponse(
+      await api.PUT(PATHS.clip, { params: createParams, body: omitUnknownDimensions(payload) }),
+    );
   } else if (entityType === 'clip') {
     unwrapResponse(await api.PATCH(PATHS.clip, { params, body: omitUnknownDimensions(payload) }));
   } else if (operation === 'create') {
-    unwrapResponse(await api.PUT(PATHS.collection, { params, body: payload }));
+    unwrapResponse(await api.PUT(PATHS.collection, { params: createParams, body: payload }));
   } else {
     unwrapResponse(await api.PATCH(PATHS.collection, { params, body: payload }));
   }
