@@ -10,6 +10,13 @@ import type { Clip } from '@/src/types/library';
 /** Wider than the pager's neighbors, so that a row is loaded before its page mounts. */
 const ROW_WINDOW_RADIUS = 4;
 
+export const PLAYLIST_CLIPS_QUERY_KEY = 'playlistClips';
+
+export interface PlaylistRows {
+  clips: Clip[];
+  removedIds: string[];
+}
+
 interface PlaylistClips {
   clipCount: number;
   activeIndex: number;
@@ -30,8 +37,8 @@ export function usePlaylistClips(initialClipIds: string[], initialClipId?: strin
   );
   const requestedIds = union(clipIds.slice(0, 1), nearbyIds);
 
-  const { data, isError, refetch } = useLibraryQuery(
-    ['playlistClips', requestedIds],
+  const { data, isError, refetch } = useLibraryQuery<PlaylistRows>(
+    [PLAYLIST_CLIPS_QUERY_KEY, requestedIds],
     async (database) => {
       const clips = await findClipsByIds(database, requestedIds);
       const foundIds = clips.map((clip) => clip.id);
