@@ -41,12 +41,14 @@ test('screens that read the library', async ({ openPhone, user }) => {
   await captureLoad('collection', () => pressFirstButton(phone, /^Road to/));
   await pressButton(phone, 'Back');
   await captureLoad('library', () => openTab(phone, 'Library'));
-  await captureLoad('photo-library', () => pressButton(phone, 'Browse by day'));
-  await pressButton(phone, 'Close');
+  await expect(locateClipTiles(phone)).toBeVisible();
   await captureLoad('player', () => locateClipTiles(phone).click());
+  await expect(phone.getByRole('switch', { name: 'Favorite' })).toBeVisible();
   await captureLoad('comparison', () => chooseMenuAction(phone, 'Compare'));
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Close player');
+  await captureLoad('photo-library', () => pressButton(phone, 'Browse by day'));
+  await pressButton(phone, 'Close');
   await captureLoad('lifts', () => openExerciseList(phone));
   await captureLoad('exercise', () => pressFirstButton(phone, /^Wide-grip/));
   await captureState(phone, 'exercise-longest', 'Latest clips');
