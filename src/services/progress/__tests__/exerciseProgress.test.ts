@@ -22,12 +22,18 @@ async function listRecordIds(database, tagId = SQUAT_ID) {
 
 describe('records', () => {
   test('a triple of 140 kg beats one of 305 lb and is shown as 308.5 lb', async () => {
-    const { repRecords } = await loadProgress([{ weight: 305, weightUnit: 'lb', reps: 3 }, { weight: 140, reps: 3 }]);
+    const { repRecords } = await loadProgress([
+      { weight: 305, weightUnit: 'lb', reps: 3 },
+      { weight: 140, reps: 3 },
+    ]);
     expect(repRecords.map((clip) => formatLoad(clip, 'lb'))).toEqual(['308.5 lb × 3']);
   });
 
   test('each rep count has its own record', async () => {
-    const database = await createLiftDatabase([{ id: 'five', weight: 120, reps: 5 }, { id: 'single', weight: 150, reps: 1 }]);
+    const database = await createLiftDatabase([
+      { id: 'five', weight: 120, reps: 5 },
+      { id: 'single', weight: 150, reps: 1 },
+    ]);
     expect(await listRecordIds(database)).toEqual(['single', 'five']);
   });
 
@@ -37,7 +43,9 @@ describe('records', () => {
 
   test('a date override decides which lift is earlier', async () => {
     const database = await createLiftDatabase(TIED_TRIPLES);
-    await database.runTransaction((transaction) => updateClips(transaction, ['april'], { sessionDate: '2026-02-01' }));
+    await database.runTransaction((transaction) =>
+      updateClips(transaction, ['april'], { sessionDate: '2026-02-01' }),
+    );
     expect(await listRecordIds(database)).toEqual(['april']);
   });
 
@@ -48,20 +56,30 @@ describe('records', () => {
   });
 
   test('a clip with two tags counts for both exercises', async () => {
-    const database = await createLiftDatabase([{ id: 'complex', weight: 100, reps: 1, tagIds: [SQUAT_ID, CLEAN_ID] }]);
+    const database = await createLiftDatabase([
+      { id: 'complex', weight: 100, reps: 1, tagIds: [SQUAT_ID, CLEAN_ID] },
+    ]);
     expect(await listRecordIds(database, SQUAT_ID)).toEqual(['complex']);
     expect(await listRecordIds(database, CLEAN_ID)).toEqual(['complex']);
   });
 });
 
 describe('series', () => {
-  test.each([[1, [100]], [3, [110]], [12, [140]], [13, []]])('100 kg for %i reps gives the estimates %j', async (reps, expectedValues) => {
+  test.each([
+    [1, [100]],
+    [3, [110]],
+    [12, [140]],
+    [13, []],
+  ])('100 kg for %i reps gives the estimates %j', async (reps, expectedValues) => {
     const { series } = await loadProgress([{ weight: 100, reps }]);
     expect(series.oneRepMax.map((point) => Math.round(point.value))).toEqual(expectedValues);
   });
 
   test("a session's point is its highest estimate, not its heaviest weight", async () => {
-    const { series } = await loadProgress([{ id: 'single', weight: 150, reps: 1 }, { id: 'five', weight: 140, reps: 5 }]);
+    const { series } = await loadProgress([
+      { id: 'single', weight: 150, reps: 1 },
+      { id: 'five', weight: 140, reps: 5 },
+    ]);
     expect(series.oneRepMax.map((point) => point.clipId)).toEqual(['five']);
   });
 
@@ -73,7 +91,9 @@ describe('series', () => {
 
 describe('transformation', () => {
   test('uses the PRs in date order', async () => {
-    const { transformation } = await loadProgress(TIED_TRIPLES.map((lift) => ({ ...lift, isPR: true })));
+    const { transformation } = await loadProgress(
+      TIED_TRIPLES.map((lift) => ({ ...lift, isPR: true })),
+    );
     expect(transformation).toEqual({ source: 'personalRecords', clipIds: ['march', 'april'] });
   });
 

@@ -3,8 +3,13 @@ import { findRecordSuggestion } from '@/src/services/progress/recordSuggestion';
 import { createLiftDatabase, SQUAT_ID } from './liftFactory';
 
 const TRIPLE = {
-  id: 'current', tagIds: [SQUAT_ID], sessionDate: '2026-06-01', recordedAt: '2026-06-01T18:00:00.000Z',
-  weight: 142.5, weightUnit: 'kg', reps: 3,
+  id: 'current',
+  tagIds: [SQUAT_ID],
+  sessionDate: '2026-06-01',
+  recordedAt: '2026-06-01T18:00:00.000Z',
+  weight: 142.5,
+  weightUnit: 'kg',
+  reps: 3,
 };
 
 async function findMargin(history, lift = TRIPLE) {
