@@ -8,6 +8,7 @@ import { ClipTileCaption } from '@/components/clips/ClipTileCaption';
 import { ClipUnavailableOverlay } from '@/components/clips/ClipUnavailableOverlay';
 import { createStyles } from '@/components/ui/createStyles';
 import { Pressable } from '@/components/ui/Pressable';
+import { usePlayUrlPrefetch } from '@/src/hooks/playback/usePlayUrlPrefetch';
 import { useUnits } from '@/src/hooks/useProfile';
 import { radii, sizes } from '@/src/theme';
 import type { Clip } from '@/src/types/library';
@@ -43,6 +44,7 @@ export const ClipTile = memo(function ClipTile({
   const { t } = useTranslation('clips');
   const styles = useStyles();
   const units = useUnits();
+  const prefetchPlayUrl = usePlayUrlPrefetch();
   const unavailableReason = getUnavailableReason(clip);
   const hasThumbnail = clip.thumbnailPath !== null;
   const canAddTags = onAddTags !== undefined && clip.tags.length === 0;
@@ -55,6 +57,7 @@ export const ClipTile = memo(function ClipTile({
         accessibilityActions={onLongPress && [{ name: 'longpress', label: t('select') }]}
         onAccessibilityAction={() => onLongPress?.(clip)}
         delayLongPress={LONG_PRESS_DELAY_MS}
+        onPressIn={isSelected === undefined ? () => prefetchPlayUrl(clip) : undefined}
         onPress={() => onPress(clip)}
         onLongPress={onLongPress && (() => onLongPress(clip))}
         style={StyleSheet.absoluteFill}

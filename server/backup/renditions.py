@@ -17,6 +17,8 @@ ENCODER_OPTIONS = [
     *["-map", "0:V:0", "-map", "0:a:0?"],
     *["-c:v", "libx264", "-preset", "veryfast", "-crf", "23", "-pix_fmt", "yuv420p"],
     *["-maxrate", "2M", "-bufsize", "2M", "-g", "60", "-fpsmax", "60"],
+    # Playback waits for the first frames, so the first ten get a third of the bitrate.
+    *["-x264-params", "zones=0,9,b=0.33"],
     *["-colorspace", "bt709", "-color_primaries", "bt709", "-color_trc", "bt709"],
     *["-c:a", "aac", "-b:a", "96k", "-ac", "2", "-movflags", "+faststart"],
 ]
