@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAppServices } from '@/src/hooks/useServices';
 import type { RootScreenProps } from '@/src/types/navigation';
 import { reauthenticationSchema } from '@/src/utils/accountSchemas';
@@ -18,7 +18,7 @@ export function ReauthenticationScreen({
 }: RootScreenProps<'Reauthentication'>): ReactElement {
   const { t } = useTranslation('auth');
   const { auth } = useAppServices();
-  const { email } = useProfile();
+  const { email } = useAccountProfile();
   const { form, isSubmitting, requestError, submitForm } = useRequestForm({
     schema: reauthenticationSchema,
     defaultValues: { password: '' },

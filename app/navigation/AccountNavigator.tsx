@@ -28,7 +28,7 @@ import { ExerciseTagsScreen } from '@/app/settings/ExerciseTagsScreen';
 import { PrivacyScreen } from '@/app/settings/PrivacyScreen';
 import { ProfileScreen } from '@/app/settings/ProfileScreen';
 import { ReminderScreen } from '@/app/settings/ReminderScreen';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 
 // These are not native modals, which on iOS would cover the sheets, dialogs and toasts.
 const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
@@ -37,7 +37,7 @@ const FULL_SCREEN_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function AccountNavigator(): ReactElement {
-  const isOnboarded = useProfile().displayName !== '';
+  const isOnboarded = useAccountProfile().displayName !== '';
   // The system reduces the motion of its own transitions only.
   const animation = useReducedMotion() ? 'fade' : 'slide_from_bottom';
   return (

@@ -12,13 +12,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { useHasCloudData } from '@/src/hooks/backup/useHasCloudData';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { usePreference } from '@/src/hooks/usePreference';
-import { useProfile } from '@/src/hooks/useProfile';
 import type { RootScreenProps } from '@/src/types/navigation';
 
 export function BackupScreen({ navigation }: RootScreenProps<'Backup'>): ReactElement {
   const { t } = useTranslation('backup');
-  const { backupEnabled } = useProfile();
+  const { backupEnabled } = useAccountProfile();
   const [uploadConsent, setUploadConsent] = usePreference('uploadConsent');
   const hasCloudData = useHasCloudData();
 

@@ -11,15 +11,15 @@ import { ListSection } from '@/components/ui/ListSection';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { TextField } from '@/components/ui/TextField';
 import { useDeleteAccount } from '@/src/hooks/auth/useAccountMutations';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
-import { useProfile } from '@/src/hooks/useProfile';
 import type { RootScreenProps } from '@/src/types/navigation';
 
 export function DeleteAccountScreen({
   navigation,
 }: RootScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { email } = useProfile();
+  const { email } = useAccountProfile();
   const isOnline = useIsOnline();
   const deletion = useDeleteAccount();
   const [typedText, setTypedText] = useState('');

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { useRequestForm } from '@/src/hooks/auth/useRequestForm';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import {
   confirmEmailVerification,
@@ -26,7 +26,7 @@ export function EmailVerificationScreen({
 }: RootScreenProps<'EmailVerification'>): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const services = useAccountServices();
-  const { email } = useProfile();
+  const { email } = useAccountProfile();
   const { form, isSubmitting, requestError, submitForm } = useRequestForm({
     schema: emailVerificationSchema,
     defaultValues: { code: '' },

@@ -9,7 +9,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useProfileForm } from '@/src/hooks/auth/useProfileForm';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { showToast } from '@/src/store/toastStore';
 import type { RootScreenProps } from '@/src/types/navigation';
@@ -19,7 +19,7 @@ export function ProfileScreen({ navigation }: RootScreenProps<'Profile'>): React
   const { t } = useTranslation(['settings', 'common']);
   const { profile } = useAccountServices();
   const { control, formState, handleSubmit } = useProfileForm(
-    pick(useProfile(), ['displayName', 'styles', 'goals', 'units']),
+    pick(useAccountProfile(), ['displayName', 'styles', 'goals', 'units']),
   );
   const { dirtyFields, isDirty, isSubmitSuccessful } = formState;
 

@@ -12,14 +12,14 @@ import { NavigationHeader } from '@/components/ui/NavigationHeader';
 import { ScrollScreen } from '@/components/ui/ScrollScreen';
 import { Switch } from '@/components/ui/Switch';
 import { useReminder } from '@/src/hooks/settings/useReminder';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import type { RootScreenProps } from '@/src/types/navigation';
 
 export function ReminderScreen({ navigation }: RootScreenProps<'Reminder'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const { device, profile } = useAccountServices();
-  const { reminderEnabled, reminderDay, reminderTime } = useProfile();
+  const { reminderEnabled, reminderDay, reminderTime } = useAccountProfile();
   const { summary, blockingPermission, setEnabled } = useReminder();
   const permissionActions = {
     undetermined: { label: t('reminder.allow'), onPress: () => setEnabled(true) },

@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useSignOut } from '@/src/hooks/auth/useAccountMutations';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 
 /** Lets a new user notice a mistyped address before the account holds anything. */
 export function SwitchAccountPrompt(): ReactElement {
   const { t } = useTranslation('auth', { keyPrefix: 'onboarding.name' });
-  const { email } = useProfile();
+  const { email } = useAccountProfile();
   const signOut = useSignOut();
   return (
     <View>

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { useHasLocalOnlyData } from '@/src/hooks/backup/useHasLocalOnlyData';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { usePreference } from '@/src/hooks/usePreference';
-import { useProfile } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { i18n } from '@/src/i18n';
 import { requestConfirmation } from '@/src/store/dialogStore';
@@ -11,7 +11,7 @@ import { requestConfirmation } from '@/src/store/dialogStore';
 export function UploadConsentHost(): null {
   const { preferencesStore } = useAccountServices();
   const [uploadConsent] = usePreference('uploadConsent');
-  const isUndecided = useProfile().backupEnabled && uploadConsent === 'undecided';
+  const isUndecided = useAccountProfile().backupEnabled && uploadConsent === 'undecided';
   const shouldAsk = useHasLocalOnlyData({ isEnabled: isUndecided });
 
   useEffect(() => {

@@ -9,7 +9,7 @@ import { ClipUnavailableOverlay } from '@/components/clips/ClipUnavailableOverla
 import { createStyles } from '@/components/ui/createStyles';
 import { Pressable } from '@/components/ui/Pressable';
 import { usePlayUrlPrefetch } from '@/src/hooks/playback/usePlayUrlPrefetch';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { radii, sizes } from '@/src/theme';
 import type { Clip } from '@/src/types/library';
 import { getUnavailableReason } from '@/src/utils/clipStatus';

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import type { CollectionSummary } from '@/src/db/repositories/collectionSummaryRepository';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { sizes, spacing } from '@/src/theme';
 import { formatMonth } from '@/src/utils/formatDate';
 import { joinDetails } from '@/src/utils/formatList';

@@ -9,7 +9,7 @@ import { VideoSurface } from '@/components/playback/VideoSurface';
 import { IconButton } from '@/components/ui/IconButton';
 import { useCloudThumbnail } from '@/src/hooks/backup/useCloudThumbnail';
 import { usePlayableClipMapper } from '@/src/hooks/playback/usePlayableClipMapper';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import type { PlaybackController } from '@/src/services/playback/playbackController';
 import { gradients, spacing } from '@/src/theme';
 import type { Clip } from '@/src/types/library';

@@ -9,7 +9,7 @@ import { ThumbnailCaption } from '@/components/clips/ThumbnailCaption';
 import { PLAY_INDICATOR_CLEARANCE, PlayIndicator } from '@/components/feed/PlayIndicator';
 import { OverlayText } from '@/components/playback/OverlayText';
 import { Pressable } from '@/components/ui/Pressable';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import type { SharedClip } from '@/src/services/social/types';
 import { spacing } from '@/src/theme';
 import { formatSessionDate } from '@/src/utils/formatDate';

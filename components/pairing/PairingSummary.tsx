@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { spacing, type ColorName } from '@/src/theme';
 
 const AVATAR_SIZE = 84;
@@ -24,7 +24,7 @@ export function PairingSummary({
   title,
   message,
 }: PairingSummaryProps): ReactElement {
-  const { displayName } = useProfile();
+  const { displayName } = useAccountProfile();
   return (
     <View aria-live="polite" style={styles.summary}>
       <View style={styles.avatars}>

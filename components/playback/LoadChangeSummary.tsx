@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OverlayText } from '@/components/playback/OverlayText';
 import { Icon } from '@/components/ui/Icon';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { spacing } from '@/src/theme';
 import { computeLoadChange, formatPeriod, type Lift } from '@/src/utils/loadChange';
 

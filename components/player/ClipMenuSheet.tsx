@@ -7,7 +7,7 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { useSaveToPhotos } from '@/src/hooks/backup/useSaveToPhotos';
 import { useRemoveClips } from '@/src/hooks/clips/useRemoveClips';
 import { useClipFlags } from '@/src/hooks/player/useClipFlags';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import type { Clip } from '@/src/types/library';
 import { getUnavailableReason } from '@/src/utils/clipStatus';
 import { formatSessionDate } from '@/src/utils/formatDate';

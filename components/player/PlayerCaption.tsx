@@ -9,7 +9,7 @@ import { ClipSharingStatus } from '@/components/sharing/ClipSharingStatus';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { useCloudThumbnail } from '@/src/hooks/backup/useCloudThumbnail';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import type { Clip } from '@/src/types/library';
 import { formatSessionDate } from '@/src/utils/formatDate';
 import { formatTagNames } from '@/src/utils/formatList';

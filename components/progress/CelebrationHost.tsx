@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeOut, useReducedMotion, ZoomIn } from 'react-native-reanimated';
 
-import { Confetti } from '@/components/progress/Confetti';
+import { ParticleBurst } from '@/components/progress/ParticleBurst';
 import { Card } from '@/components/ui/Card';
 import { playSuccessHaptic } from '@/components/ui/haptics';
 import { IconTile } from '@/components/ui/IconTile';
@@ -38,7 +38,7 @@ function Celebration(): ReactElement {
 
   return (
     <Animated.View entering={ZoomIn.duration(motion.normalMs)} exiting={FadeOut}>
-      {!isMotionReduced && <Confetti durationMs={DURATION_MS} />}
+      {!isMotionReduced && <ParticleBurst durationMs={DURATION_MS} />}
       <Card tone="gold" style={styles.card}>
         <IconTile icon="trophy" tone="gold" shape="circle" size={88} />
         <Text variant="title" color="gold">

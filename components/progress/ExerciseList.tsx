@@ -15,7 +15,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { scrollContentStyle } from '@/components/ui/ScrollScreen';
 import { Text } from '@/components/ui/Text';
 import { useExercises } from '@/src/hooks/progress/useExercises';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { sizes, spacing } from '@/src/theme';
 import type { ExerciseSummary } from '@/src/types/progress';
 import { formatSessionDate } from '@/src/utils/formatDate';

@@ -9,7 +9,7 @@ import { Footnote } from '@/components/ui/Footnote';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { spacing } from '@/src/theme';
 import type { ProgressMetric, ProgressSeries } from '@/src/types/progress';
 import { formatPeriod } from '@/src/utils/loadChange';

@@ -9,7 +9,7 @@ import { ThumbnailCaption } from '@/components/clips/ThumbnailCaption';
 import { Pressable } from '@/components/ui/Pressable';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useUnits } from '@/src/hooks/useProfile';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { gradients, sizes, spacing } from '@/src/theme';
 import type { Clip } from '@/src/types/library';
 import { formatSessionDate } from '@/src/utils/formatDate';

@@ -7,13 +7,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { useSignOut } from '@/src/hooks/auth/useAccountMutations';
 import { useAuthStatus } from '@/src/hooks/auth/useAuthStatus';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { requestConfirmation } from '@/src/store/dialogStore';
 
 export function AccountSection(): ReactElement {
   const { t } = useTranslation('settings');
   const navigation = useNavigation();
-  const { email, emailVerified } = useProfile();
+  const { email, emailVerified } = useAccountProfile();
   const signOut = useSignOut();
   const confirmErase = useConfirmedErase();
   const isDeleted = useAuthStatus() === 'deleted';

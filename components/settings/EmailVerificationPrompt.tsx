@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useAuthStatus } from '@/src/hooks/auth/useAuthStatus';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 
 export function EmailVerificationPrompt(): ReactElement | null {
   const { t } = useTranslation('settings', { keyPrefix: 'verification' });
   const navigation = useNavigation();
-  const { emailVerified } = useProfile();
+  const { emailVerified } = useAccountProfile();
   const status = useAuthStatus();
   if (emailVerified || status !== 'signedIn') return null;
   return (

@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
 import { Switch } from '@/components/ui/Switch';
 import { useReminder } from '@/src/hooks/settings/useReminder';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { usePreference } from '@/src/hooks/usePreference';
-import { useUnits } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { spacing } from '@/src/theme';
 

@@ -5,13 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
 import { ListRow } from '@/components/ui/ListRow';
 import { ListSection } from '@/components/ui/ListSection';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { joinDetails } from '@/src/utils/formatList';
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation(['settings', 'auth']);
   const navigation = useNavigation();
-  const { displayName, styles } = useProfile();
+  const { displayName, styles } = useAccountProfile();
   const styleNames = joinDetails(styles.map((style) => t(`auth:styles.${style}`)));
   return (
     <ListSection>

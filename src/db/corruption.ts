@@ -7,6 +7,6 @@ export class IntegrityCheckError extends Error {
   override readonly name = 'IntegrityCheckError';
 }
 
-export function isCorruptionError(error: unknown): boolean {
+export function indicatesCorruptFile(error: unknown): boolean {
   return error instanceof IntegrityCheckError || CORRUPTION_MESSAGE.test(String(error));
 }

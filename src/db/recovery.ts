@@ -1,7 +1,7 @@
 import { Mutex } from 'async-mutex';
 
 import { createDatabase, type Database, type SqliteDriver } from '@/src/db/connection';
-import { isCorruptionError } from '@/src/db/corruption';
+import { indicatesCorruptFile } from '@/src/db/corruption';
 import type { DatabaseFiles } from '@/src/db/databaseFiles';
 import {
   applyMigrations,
@@ -41,7 +41,7 @@ async function openDriver(files: DatabaseFiles, fileName: string): Promise<Sqlit
     await driver.closeAsync();
   } catch (error) {
     await driver.closeAsync();
-    if (!isCorruptionError(error)) throw error;
+    if (!indicatesCorruptFile(error)) throw error;
   }
   return recoverFile(files, fileName);
 }
@@ -56,7 +56,7 @@ export async function openRecoverableDatabase(
 ): Promise<RecoverableDatabase> {
   const snapshotMutex = new Mutex();
   const database = createDatabase(await openDriver(files, fileName), async (driver, error) => {
-    if (!isCorruptionError(error)) return null;
+    if (!indicatesCorruptFile(error)) return null;
     await driver.closeAsync();
     return recoverFile(files, fileName);
   });

@@ -1,5 +1,5 @@
 import { createDatabase, type Database } from '@/src/db/connection';
-import { isCorruptionError } from '@/src/db/corruption';
+import { indicatesCorruptFile } from '@/src/db/corruption';
 import type { DatabaseFiles } from '@/src/db/databaseFiles';
 import {
   assertIntegrity,
@@ -31,7 +31,7 @@ async function isUsableSnapshot(snapshot: Database): Promise<boolean> {
     await assertIntegrity(snapshot);
     return await hasLibraryContent(snapshot);
   } catch (error) {
-    if (isCorruptionError(error)) return false;
+    if (indicatesCorruptFile(error)) return false;
     throw error;
   }
 }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { showToast } from '@/src/store/toastStore';
 import type { RootStackParamList } from '@/src/types/navigation';
@@ -40,7 +40,7 @@ export function useNotificationResponses(): void {
   const navigation = useNavigation();
   const openOwnClip = useOpenOwnClip();
   // Neither route exists during onboarding.
-  const isOnboarded = useProfile().displayName !== '';
+  const isOnboarded = useAccountProfile().displayName !== '';
 
   useEffect(() => {
     if (!isOnboarded) return;

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { usePreference } from '@/src/hooks/usePreference';
-import { useProfile } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { requestConfirmation } from '@/src/store/dialogStore';
 import { showToast } from '@/src/store/toastStore';
@@ -18,7 +18,7 @@ export function useBackupSettings(): BackupSettings {
   const { t } = useTranslation(['backup', 'common']);
   const navigation = useNavigation();
   const { profile } = useAccountServices();
-  const { backupEnabled, backupWifiOnly, emailVerified } = useProfile();
+  const { backupEnabled, backupWifiOnly, emailVerified } = useAccountProfile();
   const [, setUploadConsent] = usePreference('uploadConsent');
 
   async function offerEmailVerification(): Promise<void> {

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
 import { getBackupCounts } from '@/src/db/repositories/backupRepository';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useIsOnline } from '@/src/hooks/useIsOnline';
 import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
 import { usePreference } from '@/src/hooks/usePreference';
-import { useProfile } from '@/src/hooks/useProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import type { BackupCounts, UploadProgress } from '@/src/types/backup';
 
@@ -23,7 +23,7 @@ interface BackupStatus extends BackupCounts, UploadProgress {
 export function useBackupStatus(): BackupStatus | null {
   const progress = useStore(useAccountServices().uploadQueue.progressStore);
   const { data: counts } = useLibraryQuery(['backupCounts'], getBackupCounts);
-  const { backupEnabled } = useProfile();
+  const { backupEnabled } = useAccountProfile();
   const [uploadConsent] = usePreference('uploadConsent');
   const isOnline = useIsOnline();
   const isWaitingForWifi = useIsWaitingForWifi();

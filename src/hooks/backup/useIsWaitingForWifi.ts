@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 
 /** True while Wi-Fi-only holds back uploads on a metered connection. */
 export function useIsWaitingForWifi(): boolean {
   const { isOnline, isUnmetered } = useStore(useAccountServices().connectivityStore);
-  return useProfile().backupWifiOnly && isOnline && !isUnmetered;
+  return useAccountProfile().backupWifiOnly && isOnline && !isUnmetered;
 }

@@ -3,7 +3,7 @@ import { useCalendars } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
 import type { PermissionStatus } from '@/src/device/permission';
-import { useProfile } from '@/src/hooks/useProfile';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useAccountServices } from '@/src/hooks/useServices';
 import { formatReminderTime, formatWeekday } from '@/src/utils/reminderTime';
 
@@ -23,7 +23,7 @@ export function useIs24HourClock(): boolean {
 export function useReminder(): Reminder {
   const { t } = useTranslation('settings');
   const { device, profile } = useAccountServices();
-  const { reminderEnabled, reminderDay, reminderTime } = useProfile();
+  const { reminderEnabled, reminderDay, reminderTime } = useAccountProfile();
   const time = formatReminderTime(reminderTime, useIs24HourClock() ? 'HH:mm' : 'h:mm a');
 
   // The query refetches when the app returns from the system settings.

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 
 import { updateClips } from '@/src/db/repositories/clipRepository';
+import { useUnits } from '@/src/hooks/useAccountProfile';
 import { useLibraryMutation } from '@/src/hooks/useLibraryMutation';
-import { useUnits } from '@/src/hooks/useProfile';
 import type { Clip } from '@/src/types/library';
 import {
   buildClipChanges,

@@ -3,14 +3,14 @@ import { randomUUID } from 'expo-crypto';
 
 import { countClipsByTag } from '@/src/db/repositories/progressRepository';
 import { createTag, deleteTag, listTags, renameTag } from '@/src/db/repositories/tagRepository';
+import { useAccountProfile } from '@/src/hooks/useAccountProfile';
 import { useLibraryMutation } from '@/src/hooks/useLibraryMutation';
 import { useLibraryQuery } from '@/src/hooks/useLibraryQuery';
-import { useProfile } from '@/src/hooks/useProfile';
 import type { ClipTag, ExerciseTag } from '@/src/types/library';
 
 /** Recently used tags come first; the user's training styles order the rest. */
 export function useTags(): UseQueryResult<ExerciseTag[]> {
-  const { styles } = useProfile();
+  const { styles } = useAccountProfile();
   return useLibraryQuery(['tags', styles], (database) => listTags(database, styles), {
     // Keeps the chips in place from one clip to the next.
     gcTime: Infinity,

@@ -43,7 +43,7 @@ function Particle({ index, progress }: ParticleProps): ReactElement {
 }
 
 /** One burst from the center of the parent. */
-export function Confetti({ durationMs }: { durationMs: number }): ReactElement {
+export function ParticleBurst({ durationMs }: { durationMs: number }): ReactElement {
   const progress = useSharedValue(0);
   useEffect(() => {
     progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear }));

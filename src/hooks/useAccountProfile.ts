@@ -5,7 +5,7 @@ import type { WeightUnit } from '@/src/types/library';
 
 import { useAccountServices } from './useServices';
 
-export function useProfile(): Profile {
+export function useAccountProfile(): Profile {
   return useStore(useAccountServices().profileStore, (state) => state.profile);
 }
 
