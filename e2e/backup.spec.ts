@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 import { noop } from 'es-toolkit';
 
-import {
-  backUpVideo,
-  expectBackedUpTile,
-  openBackupScreen,
-  setPhoneState,
-  turnBackupOn,
-} from './support/backup';
+import { backUpVideo, expectBackedUpTile, openBackupScreen, turnBackupOn } from './support/backup';
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
-import { locateClipTiles, pressButton } from './support/library';
+import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 import { chooseMenuAction, expectPlaying, openClip } from './support/player';
 import { API_URL } from './support/stackConfig';
 

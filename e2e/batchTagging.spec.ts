@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
-import { locateField, locateTagChip } from './support/clipDetails';
+import { locateTagChip } from './support/clipDetails';
+import { locateField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { addAssets, importVideos } from './support/importVideos';
-import { locateClipTiles, pressButton } from './support/library';
+import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
 import { startCountingTaps } from './support/taps';
 

@@ -1,16 +1,11 @@
-import type { Page } from '@playwright/test';
-
-import { editClipDetails, locateField, submitNewTag } from './support/clipDetails';
+import { openSetting } from './support/account';
+import { editClipDetails, submitNewTag } from './support/clipDetails';
+import { locateField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
-import { locateClipTiles, pressButton } from './support/library';
+import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
 import { openClip } from './support/player';
-
-async function openTagSettings(phone: Page) {
-  await openTab(phone, 'Settings');
-  await phone.getByRole('button', { name: 'Exercise tags' }).click();
-}
 
 test.beforeEach(async ({ phone }) => {
   await importVideos(phone, [{ recordedAt: '2026-03-14T18:00' }]);
@@ -26,7 +21,7 @@ test('acceptance 3: a custom tag is searchable and its name is unique', async ({
   await phone.getByLabel('Search clips').fill('pause');
   await expect(locateClipTiles(phone)).toHaveText([/Pause Squat/]);
 
-  await openTagSettings(phone);
+  await openSetting(phone, 'Exercise tags');
   await submitNewTag(phone, 'pause squat');
   await expect(phone.getByText('You already have a tag named “Pause Squat”.')).toBeVisible();
 });
@@ -78,7 +73,7 @@ test('a date override moves the clip to another session', async ({ phone }) => {
 test('deleting a custom tag removes it from its clips', async ({ phone }) => {
   await editClipDetails(phone, () => submitNewTag(phone, 'Box squat'));
   await pressButton(phone, 'Close player');
-  await openTagSettings(phone);
+  await openSetting(phone, 'Exercise tags');
 
   await pressButton(phone, 'Edit Box squat');
   await pressButton(phone, 'Delete');

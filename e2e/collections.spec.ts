@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
-import { editClipDetails, locateField, locateTagChip } from './support/clipDetails';
+import { editClipDetails, locateTagChip } from './support/clipDetails';
+import { locateField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
-import { locateClipTiles, pressButton } from './support/library';
+import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 import { expectPlaying, openClip } from './support/player';
 
 function locateRows(phone: Page) {
@@ -29,7 +31,7 @@ test.beforeEach(({ phone }) =>
 );
 
 test('tagging, searching and building a collection work offline', async ({ phone }) => {
-  await phone.evaluate(() => window.devControls.setState({ network: 'offline' }));
+  await setPhoneState(phone, { network: 'offline' });
   await openClip(phone);
   await editClipDetails(phone, () => locateTagChip(phone, 'Deadlift').click());
   await pressButton(phone, 'Close player');

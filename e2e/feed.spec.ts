@@ -1,9 +1,9 @@
 import { unwrapResponse } from '@/src/api/client';
 
+import { pressButton } from './support/controls';
 import { locateFeedCards, locateReaction, locateStory, openFeedClip } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { createFriend, createSharedClip } from './support/friends';
-import { pressButton } from './support/library';
 import { getVideoSurface } from './support/player';
 
 test('acceptance 9: a double tap and then fire store one reaction and notify the owner', async ({

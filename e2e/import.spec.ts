@@ -5,6 +5,7 @@ import { expect, test } from './support/fixtures';
 import { importVideos, pickVideos } from './support/importVideos';
 import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 
 const THREE_VIDEOS = [
   { recordedAt: '2025-03-14T18:00', sampleName: 'squat' },
@@ -70,7 +71,7 @@ test('limited access makes clips ask for access instead of showing "Missing"', a
 }) => {
   await importVideos(phone, THREE_VIDEOS);
 
-  await phone.evaluate(() => window.devControls.setState({ photoAccess: 'limited' }));
+  await setPhoneState(phone, { photoAccess: 'limited' });
 
   await expect(getTiles(phone, /Needs photo access/)).toHaveCount(3);
 });

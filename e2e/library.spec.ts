@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 import { format, subWeeks } from 'date-fns';
 import { range } from 'es-toolkit';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
-import { createServerClips, locateClipTiles, pressButton, startSelection } from './support/library';
+import { createServerClips, locateClipTiles, startSelection } from './support/library';
 import { openTab } from './support/navigation';
 
 test.describe('a library of 120 weekly sessions', () => {

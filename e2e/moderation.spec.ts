@@ -3,13 +3,12 @@ import type { Page } from '@playwright/test';
 import { TEST_LOGIN_PASSWORD } from '@/dev/testLogins';
 import { unwrapResponse } from '@/src/api/client';
 
-import { setPhoneState } from './support/backup';
-import { locateField } from './support/clipDetails';
+import { locateField, pressButton } from './support/controls';
 import { getPlayUrlStatus, locateFeedCards, locateStory, openFeedClip } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { createFriend, createSharedClip } from './support/friends';
-import { pressButton } from './support/library';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 import { openClip } from './support/player';
 import { API_URL } from './support/stackConfig';
 

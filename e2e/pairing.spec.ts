@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createFriend } from './support/friends';
-import { pressButton } from './support/library';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 import { createUser } from './support/users';
 
 async function openPairing(phone: Page, method: 'Tap phones' | 'Use a code') {
@@ -49,9 +50,7 @@ test('acceptance 6: two users who tap phones and confirm become friends', async 
 
 test('a tap that nobody answers has no match', async ({ phone }) => {
   // Far from the default position, where other tests bump at the same time.
-  await phone.evaluate(() =>
-    window.devControls.setState({ position: { lat: 10, lng: 10, accuracyM: 10 } }),
-  );
+  await setPhoneState(phone, { position: { lat: 10, lng: 10, accuracyM: 10 } });
   await prepareBump(phone);
 
   await emitBump(phone);
@@ -60,7 +59,7 @@ test('a tap that nobody answers has no match', async ({ phone }) => {
 });
 
 test('with location denied, pairing falls back to a code', async ({ phone }) => {
-  await phone.evaluate(() => window.devControls.setState({ locationPermission: 'denied' }));
+  await setPhoneState(phone, { locationPermission: 'denied' });
   await openPairing(phone, 'Tap phones');
   const { api, params } = await redeemShownCode(phone);
 
@@ -90,7 +89,7 @@ test('a wrong code gets a message', async ({ phone }) => {
 test('pairing is disabled offline', async ({ phone }) => {
   await pressButton(phone, 'Crew');
 
-  await phone.evaluate(() => window.devControls.setState({ network: 'offline' }));
+  await setPhoneState(phone, { network: 'offline' });
 
   await expect(phone.getByRole('button', { name: 'Tap phones' })).toBeDisabled();
 });

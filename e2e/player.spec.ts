@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 import {
   chooseMenuAction,
   dragBy,
@@ -143,7 +144,7 @@ test('a video deleted from the photo library is missing', async ({ phone }) => {
 
 test('a clip plays as soon as photo access is granted', async ({ phone }) => {
   await importSession(phone, 1);
-  await phone.evaluate(() => window.devControls.setState({ photoAccess: 'undetermined' }));
+  await setPhoneState(phone, { photoAccess: 'undetermined' });
   await openClip(phone);
 
   await phone.getByRole('button', { name: 'Allow access' }).click();

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
-import { locateField, locateTagChip } from './support/clipDetails';
+import { locateTagChip } from './support/clipDetails';
+import { locateField, pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { addAssets, pickVideos } from './support/importVideos';
-import { pressButton } from './support/library';
 import { openTab } from './support/navigation';
 import { expectPlaying } from './support/player';
 import { startCountingTaps } from './support/taps';

@@ -2,9 +2,10 @@ import type { Page } from '@playwright/test';
 
 import { BUILT_IN_TAGS } from '@/src/utils/builtInTags';
 
+import { pressButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { importVideos } from './support/importVideos';
-import { createServerClips, locateClipTiles, pressButton } from './support/library';
+import { createServerClips, locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
 
 const { squat, deadlift } = BUILT_IN_TAGS;

@@ -4,6 +4,7 @@ import { openSetting, signOut } from './support/account';
 import { expect, test } from './support/fixtures';
 import { receiveMailedCode } from './support/mail';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 
 function getScheduledReminder(phone: Page) {
   return phone.evaluate(() => window.devControls.getState().weeklyReminder);
@@ -48,13 +49,13 @@ test('a profile edit made offline reaches another phone after reconnecting', asy
 }) => {
   const otherPhone = await openPhone(user);
   await openTab(otherPhone, 'Settings');
-  await phone.evaluate(() => window.devControls.setState({ network: 'offline' }));
+  await setPhoneState(phone, { network: 'offline' });
 
   await openSetting(phone, 'Robin');
   await phone.getByLabel('Display name').fill('Robin Lee');
   await phone.getByRole('button', { name: 'Save' }).click();
   await expect(phone.getByRole('button', { name: 'Robin Lee' })).toBeVisible();
-  await phone.evaluate(() => window.devControls.setState({ network: 'wifi' }));
+  await setPhoneState(phone, { network: 'wifi' });
 
   await expect(otherPhone.getByRole('button', { name: 'Robin Lee' })).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { unwrapResponse } from '@/src/api/client';
 
-import { setPhoneState } from './support/backup';
-import { locateField } from './support/clipDetails';
+import { PROCESSING_TIMEOUT_MS } from './support/backup';
+import { locateField, pressButton } from './support/controls';
 import {
   getPlayUrlStatus,
   locateFeedCards,
@@ -11,15 +11,11 @@ import {
   toggleClipSharing,
 } from './support/feed';
 import { expect, test } from './support/fixtures';
-import {
-  createBackedUpClip,
-  createFriend,
-  createSharedClip,
-  PROCESSING_TIMEOUT_MS,
-} from './support/friends';
+import { createBackedUpClip, createFriend, createSharedClip } from './support/friends';
 import { importVideos } from './support/importVideos';
-import { locateClipTiles, pressButton } from './support/library';
+import { locateClipTiles } from './support/library';
 import { openTab } from './support/navigation';
+import { setPhoneState } from './support/phoneState';
 import { openClip } from './support/player';
 import { createUser } from './support/users';
 

@@ -1,8 +1,8 @@
 import { submitSignUp } from '@/e2e/support/account';
-import { setPhoneState } from '@/e2e/support/backup';
-import { pressButton } from '@/e2e/support/library';
+import { pressButton } from '@/e2e/support/controls';
 import { resetPassword } from '@/e2e/support/mail';
 import { submitSignIn } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { createCredentials } from '@/e2e/support/users';
 
 import { captureDialog, captureState } from './support/capture';

@@ -1,8 +1,9 @@
 import { noop } from 'es-toolkit';
 
-import { openBackupScreen, setPhoneState } from '@/e2e/support/backup';
+import { openBackupScreen } from '@/e2e/support/backup';
+import { pressButton } from '@/e2e/support/controls';
 import { addAssets, importVideos, pickVideos } from '@/e2e/support/importVideos';
-import { pressButton } from '@/e2e/support/library';
+import { setPhoneState } from '@/e2e/support/phoneState';
 
 import { captureDialog, captureState } from './support/capture';
 import { rejectUploads } from './support/faults';

@@ -1,8 +1,8 @@
-import { setPhoneState } from '@/e2e/support/backup';
-import { locateField } from '@/e2e/support/clipDetails';
+import { locateField, pressButton } from '@/e2e/support/controls';
 import { importVideos } from '@/e2e/support/importVideos';
-import { locateClipTiles, pressButton } from '@/e2e/support/library';
+import { locateClipTiles } from '@/e2e/support/library';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { openClip, swipeToClip } from '@/e2e/support/player';
 
 import { pressFirstButton } from './support/actions';

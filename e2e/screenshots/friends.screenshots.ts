@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { openSetting } from '@/e2e/support/account';
-import { setPhoneState } from '@/e2e/support/backup';
+import { pressButton } from '@/e2e/support/controls';
 import { createFriend } from '@/e2e/support/friends';
-import { pressButton } from '@/e2e/support/library';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { createUser, type TestUser } from '@/e2e/support/users';
 import { unwrapResponse } from '@/src/api/client';
 

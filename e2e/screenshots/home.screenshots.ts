@@ -1,10 +1,9 @@
-import { setPhoneState } from '@/e2e/support/backup';
-import { locateField } from '@/e2e/support/clipDetails';
+import { locateField, pressButton } from '@/e2e/support/controls';
 import { locateStory } from '@/e2e/support/feed';
 import { createFriend, createSharedClip } from '@/e2e/support/friends';
 import { importVideos } from '@/e2e/support/importVideos';
-import { pressButton } from '@/e2e/support/library';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 
 import { dismissToast, pressFirstButton } from './support/actions';
 import { captureDialog, captureState, captureWithPosters } from './support/capture';

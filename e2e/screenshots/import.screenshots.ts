@@ -1,7 +1,7 @@
-import { setPhoneState } from '@/e2e/support/backup';
+import { pressButton } from '@/e2e/support/controls';
 import { addAssets, pickVideos } from '@/e2e/support/importVideos';
-import { pressButton } from '@/e2e/support/library';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 
 import { dismissToast, pressFirstButton } from './support/actions';
 import { captureState } from './support/capture';

@@ -1,12 +1,8 @@
-import { setPhoneState } from '@/e2e/support/backup';
+import { pressButton } from '@/e2e/support/controls';
 import { importVideos } from '@/e2e/support/importVideos';
-import {
-  createServerClips,
-  locateClipTiles,
-  pressButton,
-  startSelection,
-} from '@/e2e/support/library';
+import { createServerClips, locateClipTiles, startSelection } from '@/e2e/support/library';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { openClip } from '@/e2e/support/player';
 
 import { openExerciseList } from './support/actions';

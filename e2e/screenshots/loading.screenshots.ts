@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 
 import { openSetting } from '@/e2e/support/account';
-import { setPhoneState } from '@/e2e/support/backup';
-import { locateClipTiles, pressButton } from '@/e2e/support/library';
+import { pressButton } from '@/e2e/support/controls';
+import { locateClipTiles } from '@/e2e/support/library';
 import { openTab, signIn } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { chooseMenuAction } from '@/e2e/support/player';
 
 import { openExerciseList, pressFirstButton } from './support/actions';

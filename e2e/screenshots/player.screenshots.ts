@@ -1,6 +1,6 @@
-import { setPhoneState } from '@/e2e/support/backup';
-import { pressButton } from '@/e2e/support/library';
+import { pressButton } from '@/e2e/support/controls';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { chooseMenuAction, dragBy, openClip, seekToFraction } from '@/e2e/support/player';
 
 import { openExerciseList, pressFirstButton } from './support/actions';

@@ -1,6 +1,7 @@
 import { formatISO, subDays } from 'date-fns';
 
-import { createServerClips, pressButton } from '@/e2e/support/library';
+import { pressButton } from '@/e2e/support/controls';
+import { createServerClips } from '@/e2e/support/library';
 import { unwrapResponse } from '@/src/api/client';
 import { BUILT_IN_TAGS } from '@/src/utils/builtInTags';
 

@@ -1,4 +1,4 @@
-import { pressButton } from '@/e2e/support/library';
+import { pressButton } from '@/e2e/support/controls';
 import { openTab } from '@/e2e/support/navigation';
 
 import { captureDialog, captureState, captureWithPosters } from './support/capture';

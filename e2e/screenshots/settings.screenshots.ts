@@ -1,7 +1,7 @@
 import { openSetting } from '@/e2e/support/account';
-import { setPhoneState } from '@/e2e/support/backup';
-import { pressButton } from '@/e2e/support/library';
+import { pressButton } from '@/e2e/support/controls';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 
 import { captureDialog, captureState } from './support/capture';
 import { test } from './support/fixtures';

@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { TEST_LOGIN_PASSWORD } from '@/dev/testLogins';
-import { setPhoneState } from '@/e2e/support/backup';
+import { pressButton } from '@/e2e/support/controls';
 import { toggleClipSharing } from '@/e2e/support/feed';
 import { createFriendship, createSharedClip } from '@/e2e/support/friends';
 import { importVideos } from '@/e2e/support/importVideos';
-import { pressButton } from '@/e2e/support/library';
 import { openTab } from '@/e2e/support/navigation';
+import { setPhoneState } from '@/e2e/support/phoneState';
 import { openClip } from '@/e2e/support/player';
 import { API_URL } from '@/e2e/support/stackConfig';
 import { createUser } from '@/e2e/support/users';

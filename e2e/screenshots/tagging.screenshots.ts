@@ -1,7 +1,7 @@
 import { openSetting } from '@/e2e/support/account';
-import { locateField, locateTagChip, submitNewTag } from '@/e2e/support/clipDetails';
+import { locateTagChip, submitNewTag } from '@/e2e/support/clipDetails';
+import { locateField, pressButton } from '@/e2e/support/controls';
 import { importVideos } from '@/e2e/support/importVideos';
-import { pressButton } from '@/e2e/support/library';
 import { openClip } from '@/e2e/support/player';
 
 import { pressFirstButton } from './support/actions';

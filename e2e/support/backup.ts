@@ -1,17 +1,12 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { PhoneState } from '@/dev/fakes/phoneState';
-
+import { pressButton } from './controls';
 import { importVideos } from './importVideos';
-import { locateClipTiles, pressButton } from './library';
+import { locateClipTiles } from './library';
 import { openTab } from './navigation';
 
 /** Covers the upload and ffmpeg while other tests share the worker. */
-const PROCESSING_TIMEOUT_MS = 90_000;
-
-export function setPhoneState(phone: Page, state: Partial<PhoneState>) {
-  return phone.evaluate((changes) => window.devControls.setState(changes), state);
-}
+export const PROCESSING_TIMEOUT_MS = 90_000;
 
 export async function turnBackupOn(phone: Page) {
   await openTab(phone, 'Settings');

@@ -1,10 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { pressButton } from './library';
-
-export function locateField(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('textbox', { name, exact: true });
-}
+import { locateField, pressButton } from './controls';
 
 export function locateTagChip(phone: Page, name: string): Locator {
   return phone.getByRole('checkbox', { name, exact: true });

@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { pressButton } from './library';
+import { pressButton } from './controls';
 import { expectPlaying } from './player';
 import type { TestUser } from './users';
 

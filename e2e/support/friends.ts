@@ -7,6 +7,7 @@ import { REPOSITORY_ROOT } from '@/dev/launcher/stack';
 import { unwrapResponse } from '@/src/api/client';
 import type { Schemas } from '@/src/api/types';
 
+import { PROCESSING_TIMEOUT_MS } from './backup';
 import { createUser, type TestUser } from './users';
 
 type ClipFields = Partial<
@@ -15,7 +16,6 @@ type ClipFields = Partial<
 
 const SAMPLE_VIDEO_PATH = path.join(REPOSITORY_ROOT, 'dev/samples/squat-2.mp4');
 const SAMPLE_VIDEO_METADATA = { durationSec: 5, width: 540, height: 960 };
-export const PROCESSING_TIMEOUT_MS = 60_000;
 
 /** Pairs the two users by code, and returns the id of their active friendship. */
 export async function createFriendship(first: TestUser, second: TestUser): Promise<string> {

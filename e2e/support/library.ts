@@ -31,7 +31,3 @@ export async function startSelection(tile: Locator) {
   await expect(page.getByRole('heading', { name: '1 selected' })).toBeVisible();
   await page.mouse.up();
 }
-
-export function pressButton(scope: Page | Locator, name: string) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
