@@ -2,7 +2,6 @@ import { expect } from '@playwright/test';
 import { existsSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
-
 import { unwrapResponse } from '@/src/api/client';
 
 import { stackConfig } from './stackConfig';
