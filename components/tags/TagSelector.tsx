@@ -10,8 +10,8 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { useTags } from '@/src/hooks/tags/useTags';
 import { radii, spacing } from '@/src/theme';
 
-/** With the two trailing chips, this fills two rows. */
-const COLLAPSED_TAG_COUNT = 4;
+/** Covers the lifts of a typical week, and fills three rows with the two trailing chips. */
+const COLLAPSED_TAG_COUNT = 7;
 
 interface TagSelectorProps {
   selectedTagIds: string[];

@@ -46,6 +46,18 @@ test('onboarding', async ({ openPhone }) => {
   await captureState(phone, 'onboarding-photos-denied', 'Photo access is off');
 });
 
+test('onboarding with limited photo access', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await submitSignUp(phone, createCredentials());
+  await setPhoneState(phone, { photoAccess: 'limited' });
+  await phone.getByLabel('Display name').fill('Robin');
+  await pressButton(phone, 'Continue');
+  await phone.getByRole('checkbox', { name: 'Powerlifting' }).click();
+  await pressButton(phone, 'Continue');
+  await pressButton(phone, 'Allow access');
+  await captureState(phone, 'onboarding-photos-limited', 'Only some videos');
+});
+
 test('revoked tokens', async ({ phone, user }) => {
   await resetPassword(user, 'new-personal-record');
   await captureState(phone, 'expired', 'Sign in again');

@@ -112,6 +112,17 @@ test('unsuccessful pairing', async ({ phone }) => {
   await captureState(phone, 'expired', 'Time ran out');
 });
 
+test('expired code', async ({ phone }) => {
+  await phone.clock.install();
+  await pressButton(phone, 'Crew');
+  await pressButton(phone, 'Use a code');
+  await expect(phone.getByText('Expires in')).toBeVisible();
+  // Without the server's time, the app cannot correct the advanced clock.
+  await phone.evaluate(() => (WebSocket.prototype.send = () => undefined));
+  await phone.clock.fastForward('05:05');
+  await captureState(phone, 'code-expired', 'Your code expired');
+});
+
 test('blocked users', async ({ phone, user }) => {
   const { id: userId } = await createFriend(user, LONGEST.displayName);
   await user.api.PUT('/blocks/{userId}', { params: { path: { userId } } });

@@ -2,6 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { openSetting } from '@/e2e/support/account';
 import { pressButton } from '@/e2e/support/controls';
+import { restartWithCorruptDatabase, saveSnapshot } from '@/e2e/support/databaseFiles';
+import { importVideos } from '@/e2e/support/importVideos';
 import { locateClipTiles } from '@/e2e/support/library';
 import { openTab, signIn } from '@/e2e/support/navigation';
 import { setPhoneState } from '@/e2e/support/phoneState';
@@ -37,6 +39,8 @@ test('screens that read the library', async ({ openPhone, user }) => {
   await setPhoneState(phone, { photoAccess: 'full' });
   const captureLoad = createLoadCapture(phone, await interceptDatabaseReads(phone));
 
+  await captureLoad('exercise-tags', () => openSetting(phone, 'Exercise tags'));
+  await pressButton(phone, 'Back');
   await captureLoad('search', () => openTab(phone, 'Search'));
   await captureLoad('collections', () => openTab(phone, 'Collections'));
   await captureLoad('collection', () => pressFirstButton(phone, /^Road to/));
@@ -47,12 +51,21 @@ test('screens that read the library', async ({ openPhone, user }) => {
   await expect(phone.getByRole('switch', { name: 'Favorite' })).toBeVisible();
   await captureLoad('comparison', () => chooseMenuAction(phone, 'Compare'));
   await pressButton(phone, 'Close');
+  await captureLoad('trim', () => chooseMenuAction(phone, 'Trim'));
+  await pressButton(phone, 'Close');
   await pressButton(phone, 'Close player');
   await captureLoad('photo-library', () => pressButton(phone, 'Browse by day'));
   await pressButton(phone, 'Close');
   await captureLoad('lifts', () => openExerciseList(phone));
   await captureLoad('exercise', () => pressFirstButton(phone, /^Wide-grip/));
   await captureState(phone, 'exercise-longest', 'Latest clips');
+});
+
+test('database recovery', async ({ phone }) => {
+  await importVideos(phone, [{ recordedAt: '2026-03-14T18:00' }]);
+  await saveSnapshot(phone);
+  await restartWithCorruptDatabase(phone);
+  await captureState(phone, 'database-restored', 'Your library was repaired');
 });
 
 test('screens that call the server', async ({ openPhone, user }) => {
