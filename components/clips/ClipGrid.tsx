@@ -22,8 +22,8 @@ export interface ClipGridProps {
   /** Space after the last row, for a control that floats over the grid. */
   bottomInset?: number;
   renderSessionHeader?: (row: SessionHeaderRow) => ReactElement;
-  /** Called once the first rows are measured, from when `scrollToIndex` is accurate. */
-  onLoad?: () => void;
+  /** The row to show first. Only the value at mount counts. */
+  initialRowIndex?: number;
   onScroll?: ScrollViewProps['onScroll'];
 }
 
@@ -35,7 +35,7 @@ export function ClipGrid({
   emptyState,
   bottomInset = 0,
   renderSessionHeader,
-  onLoad,
+  initialRowIndex,
   onScroll,
 }: ClipGridProps): ReactElement {
   const today = useCurrentSessionDate();
@@ -71,7 +71,7 @@ export function ClipGrid({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ autoscrollToTopThreshold: TOP_THRESHOLD }}
       onScroll={onScroll}
-      onLoad={onLoad}
+      initialScrollIndex={initialRowIndex && Math.min(initialRowIndex, data.rows.length - 1)}
       onEndReached={data.loadMoreRows}
       onEndReachedThreshold={3}
       contentContainerStyle={{ paddingBottom: spacing.lg + bottomInset }}

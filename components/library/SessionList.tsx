@@ -16,6 +16,22 @@ interface SessionListProps {
   onTargetReached: () => void;
 }
 
+interface Jump {
+  count: number;
+  rowIndex?: number;
+}
+
+/** Counts each new `targetIndex`, and keeps the last one after the parent has reset it. */
+function useLatestJump(targetIndex: number | null): Jump {
+  const [jump, setJump] = useState<Jump>({ count: 0 });
+  const [previousIndex, setPreviousIndex] = useState<number | null>(null);
+  if (targetIndex !== previousIndex) {
+    setPreviousIndex(targetIndex);
+    if (targetIndex !== null) setJump({ count: jump.count + 1, rowIndex: targetIndex });
+  }
+  return jump;
+}
+
 export function SessionList({
   selection,
   targetDate,
@@ -23,22 +39,23 @@ export function SessionList({
 }: SessionListProps): ReactElement {
   const navigation = useNavigation();
   const gridRef = useRef<ClipGridRef>(null);
-  const [isGridLoaded, setIsGridLoaded] = useState(false);
   const { targetIndex, ...gridData } = useSessionRows(targetDate);
+  const jump = useLatestJump(targetIndex);
   const scrollOffsetRef = useRef(0);
   const newestRowKey = gridData.rows[0]?.key;
   useScrollToTop(gridRef);
+
+  useEffect(() => {
+    if (targetIndex === null) return;
+    // The remounted grid has not reported its offset yet.
+    scrollOffsetRef.current = targetIndex === 0 ? 0 : Infinity;
+    onTargetReached();
+  }, [targetIndex, onTargetReached]);
 
   // FlashList anchors the visible rows, which would hide a newly imported session above them.
   useEffect(() => {
     if (scrollOffsetRef.current <= TOP_THRESHOLD) gridRef.current?.scrollToTop({ animated: false });
   }, [newestRowKey]);
-
-  useEffect(() => {
-    if (!isGridLoaded || targetIndex === null) return;
-    void gridRef.current?.scrollToIndex({ index: targetIndex });
-    onTargetReached();
-  }, [isGridLoaded, targetIndex, onTargetReached]);
 
   const openClip = useCallback(
     ({ id, sessionDate }: Clip) =>
@@ -51,6 +68,9 @@ export function SessionList({
 
   return (
     <SelectableClipGrid
+      // Remounting renders only the target's rows; `scrollToIndex` renders hundreds on its way.
+      key={jump.count}
+      initialRowIndex={jump.rowIndex}
       ref={gridRef}
       data={gridData}
       selection={selection}
@@ -62,7 +82,6 @@ export function SessionList({
       onScroll={({ nativeEvent }) => {
         scrollOffsetRef.current = nativeEvent.contentOffset.y;
       }}
-      onLoad={() => setIsGridLoaded(true)}
     />
   );
 }
