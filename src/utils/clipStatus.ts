@@ -9,11 +9,20 @@ export function isUploaded(cloudState: CloudState): cloudState is 'processing' |
   return cloudState === 'processing' || cloudState === 'backedUp';
 }
 
+export function isClipBackedUp(clip: Pick<Clip, 'backupState' | 'cloudState'>): boolean {
+  return clip.backupState === 'backedUp' || clip.cloudState === 'backedUp';
+}
+
+/** Returns true if the cloud has the video and this device cannot read it. */
+export function isClipCloudOnly(clip: Pick<Clip, 'cloudState' | 'localAvailability'>): boolean {
+  return clip.cloudState === 'backedUp' && clip.localAvailability !== 'available';
+}
+
 /** Returns why the video cannot play, or null if this device or the cloud has it. */
 export function getUnavailableReason(
   clip: Pick<Clip, 'localAvailability' | 'backupState' | 'cloudState'>,
 ): UnavailableReason | null {
-  const canStream = clip.backupState === 'backedUp' || clip.cloudState === 'backedUp';
+  const canStream = isClipBackedUp(clip);
   return clip.localAvailability === 'available' || canStream ? null : clip.localAvailability;
 }
 

@@ -8,6 +8,7 @@ import { saveToPhotos } from '@/src/services/backup/saveToPhotos';
 import { getErrorMessage } from '@/src/services/getErrorMessage';
 import { showToast } from '@/src/store/toastStore';
 import type { Clip } from '@/src/types/library';
+import { isClipCloudOnly } from '@/src/utils/clipStatus';
 
 interface SaveToPhotos {
   /** True if the original is in the cloud or the app's storage, and linked to no asset. */
@@ -50,7 +51,7 @@ export function useSaveToPhotos(
     },
   });
 
-  const isCloudOnly = clip.cloudState === 'backedUp' && clip.localAvailability !== 'available';
+  const isCloudOnly = isClipCloudOnly(clip);
   return {
     canSave: isCloudOnly || clip.localFilePath !== null,
     isSaving: useIsMutating({ mutationKey }) > 0,

@@ -1,6 +1,7 @@
 import { useAppServices } from '@/src/hooks/useServices';
 import type { Clip } from '@/src/types/library';
 import type { PlayableClip } from '@/src/types/playback';
+import { isClipBackedUp } from '@/src/utils/clipStatus';
 import { getTrimRange } from '@/src/utils/playback';
 
 /** Returns the function that describes one of the user's own clips for playback. */
@@ -14,7 +15,7 @@ export function usePlayableClipMapper(): (clip: Clip) => PlayableClip {
       localAssetId: clip.localAssetId,
       localFilePath: clip.localFilePath,
       localAvailability: clip.localAvailability,
-      isBackedUp: clip.cloudState === 'backedUp' || clip.backupState === 'backedUp',
+      isBackedUp: isClipBackedUp(clip),
     },
     durationSec: clip.durationSec,
     trim: getTrimRange(clip),
